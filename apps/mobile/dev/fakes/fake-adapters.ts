@@ -1,0 +1,57 @@
+import nodeCrypto from 'node:crypto';
+import { createCryptoPrimitives } from '@alcove/crypto';
+import { createFileSystem } from '../../src/native/file-system';
+import { createKeyValueStorage } from '../../src/native/key-value-storage';
+import { createKeystore } from '../../src/native/keystore';
+import { createSqlite } from '../../src/native/sqlite';
+import type { PlatformAdapters } from '../../src/platform/platform-adapters';
+import { FakeAppState } from './fake-app-state';
+import { FakeAsyncStorage } from './fake-async-storage';
+import { FakeClipboard } from './fake-clipboard';
+import { FakeClock } from './fake-clock';
+import { FakeDeviceInfo } from './fake-device-info';
+import { FakeKeychain } from './fake-keychain';
+import { FakeOpSqlite } from './fake-op-sqlite';
+import { FakePermissions } from './fake-permissions';
+import type { FakePhoneStorage } from './fake-phone-storage';
+import { FakeReactNativeFs } from './fake-react-native-fs';
+import { FaultInjector } from './fault-injector';
+
+export interface FakeAdapters extends PlatformAdapters {
+  readonly faults: FaultInjector;
+  readonly keychain: FakeKeychain;
+  readonly clock: FakeClock;
+  readonly appState: FakeAppState;
+  readonly deviceInfo: FakeDeviceInfo;
+  readonly clipboard: FakeClipboard;
+  readonly permissions: FakePermissions;
+}
+
+export interface FakeAdapterOptions {
+  serverUrl: string;
+  storage: FakePhoneStorage;
+  clock?: FakeClock;
+}
+
+/** The adapters of one app process. Storage uses the shipped adapters on fakes of their libraries. */
+export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
+  const { serverUrl, storage, clock = new FakeClock() } = options;
+  const faults = new FaultInjector();
+  const keychain = new FakeKeychain(storage.operatingSystem, storage.keychainItems, faults);
+
+  return {
+    serverUrl,
+    faults,
+    keychain,
+    clock,
+    crypto: createCryptoPrimitives(nodeCrypto),
+    keystore: createKeystore(keychain),
+    fileSystem: createFileSystem(new FakeReactNativeFs(storage, faults)),
+    sqlite: createSqlite(new FakeOpSqlite(faults)),
+    keyValueStorage: createKeyValueStorage(new FakeAsyncStorage(storage.asyncStorageItems, faults)),
+    appState: new FakeAppState(),
+    deviceInfo: new FakeDeviceInfo(storage.operatingSystem),
+    clipboard: new FakeClipboard(),
+    permissions: new FakePermissions(),
+  };
+}

@@ -1,0 +1,15 @@
+import type { DeviceInfo, OperatingSystem } from '../../src/platform/device-info';
+
+export class FakeDeviceInfo implements DeviceInfo {
+  defaultCountry = 'US';
+
+  constructor(readonly operatingSystem: OperatingSystem) {}
+
+  getDeviceName(): string {
+    return this.operatingSystem === 'ios' ? 'iPhone 16' : 'Pixel 9';
+  }
+
+  getDefaultCountry(): string {
+    return this.defaultCountry;
+  }
+}
