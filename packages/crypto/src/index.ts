@@ -22,9 +22,8 @@ export {
   zeroIdentitySeeds,
   type Identity,
   type IdentitySeeds,
-  type LocalParty,
-  type PeerParty,
 } from './identity/identity';
+export type { LocalParty, PeerParty } from './identity/party';
 export { computeFingerprint, deriveDeviceId, type DevicePublicKeys } from './identity/public-keys';
 export { computeNumericFingerprint, computeSafetyNumber } from './identity/safety-number';
 
@@ -36,3 +35,8 @@ export {
   type PrekeyKind,
   type PublicPrekey,
 } from './session/prekeys';
+export { acceptSession, decryptEnvelope, encryptEnvelope, type ChatKey } from './session/envelope';
+export { createSession } from './session/handshake';
+export { parseHeader, type EnvelopeHeader, type Handshake } from './session/header';
+export { deserializeSession, serializeSession } from './session/serialization';
+export { isHandshakeExpired, pruneSession, type Session } from './session/session';

@@ -41,18 +41,6 @@ export interface Identity extends HybridPrivateKey {
   deviceId: string;
 }
 
-/** This device, as a party to a key exchange. */
-export interface LocalParty {
-  accountId: string;
-  identity: Identity;
-}
-
-/** The other device, with the keys from its account's stored device list. */
-export interface PeerParty {
-  accountId: string;
-  publicKeys: DevicePublicKeys;
-}
-
 export function generateIdentitySeeds(primitives: CryptoPrimitives): IdentitySeeds {
   return {
     signingSeed: primitives.generateRandomBytes(SIGNING_KEY_BYTES),
