@@ -40,3 +40,43 @@ export { createSession } from './session/handshake';
 export { parseHeader, type EnvelopeHeader, type Handshake } from './session/header';
 export { deserializeSession, serializeSession } from './session/serialization';
 export { isHandshakeExpired, pruneSession, type Session } from './session/session';
+
+export {
+  computeSasCommitment,
+  createSasInput,
+  deriveSas,
+  isSasCommitter,
+  type SasInput,
+  type SasParty,
+  type SasResult,
+} from './sas';
+
+export {
+  acceptCallAnswer,
+  acceptCallConfirmation,
+  createCallAnswer,
+  createCallOffer,
+  type CallContext,
+  type CallKeys,
+  type PendingCallAnswer,
+  type PendingCallOffer,
+} from './call/key-exchange';
+export type { CallAnswer, CallConfirmation, CallOffer } from './call/messages';
+
+export {
+  createFileDecryptor,
+  createFileEncryptor,
+  FILE_CHUNK_BYTES,
+  getEncryptedFileSize,
+  listFileChunks,
+  type FileSecrets,
+} from './file-encryption';
+
+export { MAX_KNOWN_PEERS, type KnownPeer } from './bluetooth/candidates';
+export { deriveDiscoveryKey, type LinkRole } from './bluetooth/discovery-key';
+export type { LinkCipher } from './bluetooth/link-cipher';
+export {
+  startLinkHandshake,
+  type LinkHandshake,
+  type LinkHandshakeStep,
+} from './bluetooth/link-handshake';
