@@ -1,0 +1,62 @@
+import { and, asc, eq, gt, sql } from 'drizzle-orm';
+import type { Reader } from '../database/database';
+import {
+  outboxEntries,
+  outboxPayloads,
+  type OutboxEntry,
+  type OutboxPayload,
+} from '../database/schema/delivery';
+import type { Device } from '../database/schema/devices';
+import { findDevice } from '../devices/device-lists';
+import { listUnacceptedFingerprints, readTrust } from '../devices/trust';
+import type { TransportKind } from './transport';
+
+/** A literal, because SQLite picks a partial index when it prepares the statement. */
+const IS_UNSENT = sql`${outboxEntries.isSent} = 0`;
+
+export interface QueueHead {
+  recipient: Device;
+  entry: OutboxEntry;
+  payload: OutboxPayload;
+}
+
+export async function listQueuedDeviceIds(reader: Reader): Promise<string[]> {
+  const rows = await reader
+    .selectDistinct({ deviceId: outboxEntries.deviceId })
+    .from(outboxEntries)
+    .where(IS_UNSENT);
+  return rows.map(({ deviceId }) => deviceId);
+}
+
+/** Finds the entry that `transport` may send to a device next. Held entries are passed over. */
+export async function findQueueHead(
+  reader: Reader,
+  { deviceId, transport, time }: { deviceId: string; transport: TransportKind; time: number },
+): Promise<QueueHead | undefined> {
+  const recipient = await findDevice(reader, deviceId);
+  if (!recipient) return undefined;
+
+  const trust = await readTrust(reader, recipient.accountId);
+  // An outdated list may hide a key change. A nearby peer has proved its key, and there may be
+  // no network to fetch the list over.
+  if (transport === 'internet' && !trust.isDeviceListCurrent) return undefined;
+  const isHeldByKeyChange = listUnacceptedFingerprints(trust).length > 0;
+
+  const row = await reader
+    .select({ entry: outboxEntries, payload: outboxPayloads })
+    .from(outboxEntries)
+    .innerJoin(outboxPayloads, eq(outboxPayloads.id, outboxEntries.payloadId))
+    .where(
+      and(
+        eq(outboxEntries.deviceId, deviceId),
+        IS_UNSENT,
+        eq(outboxPayloads.transport, transport),
+        gt(outboxPayloads.expiresAt, time),
+        isHeldByKeyChange ? eq(outboxPayloads.isVerificationStep, true) : undefined,
+      ),
+    )
+    .orderBy(asc(outboxEntries.priority), asc(outboxEntries.id))
+    .limit(1)
+    .get();
+  return row && { recipient, ...row };
+}

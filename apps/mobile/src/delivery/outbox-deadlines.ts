@@ -1,0 +1,72 @@
+import { BLUETOOTH_DELIVERY_TIMEOUT_MS } from '@alcove/protocol';
+import { and, eq, lte, min } from 'drizzle-orm';
+import type { Reader, Transaction } from '../database/database';
+import { outboxEntries, outboxPayloads } from '../database/schema/delivery';
+import type { Clock } from '../platform/clock';
+import type { ReportProgress } from './delivery-progress';
+import type { TransportMode } from './route';
+
+export interface DeadlineContext {
+  clock: Clock;
+  getTransportMode: () => TransportMode;
+  reportProgress: ReportProgress;
+}
+
+/** Expires old payloads and applies Bluetooth timeouts. Returns the time of the next deadline. */
+export async function applyDeadlines(
+  transaction: Transaction,
+  context: DeadlineContext,
+): Promise<number | undefined> {
+  const { clock, getTransportMode, reportProgress } = context;
+  const expiredPayloads = await transaction
+    .delete(outboxPayloads)
+    .where(lte(outboxPayloads.expiresAt, clock.getTime()))
+    .returning({ payloadId: outboxPayloads.id });
+  for (const { payloadId } of expiredPayloads) {
+    await reportProgress(transaction, { payloadId, status: 'failed', failureReason: 'expired' });
+  }
+
+  const timedOutPayloads = await transaction
+    .update(outboxPayloads)
+    .set({ fallbackAt: null })
+    .where(lte(outboxPayloads.fallbackAt, clock.getTime()))
+    .returning({ payloadId: outboxPayloads.id, fallback: outboxPayloads.fallback });
+  for (const { payloadId, fallback } of timedOutPayloads) {
+    // The stricter of two modes applies: the one at sending and the one now.
+    if (fallback === 'internet' && getTransportMode() !== 'bluetoothOnly') {
+      await moveToInternet(transaction, payloadId);
+      await reportProgress(transaction, { payloadId, status: 'queued', transport: 'internet' });
+    } else {
+      await reportProgress(transaction, { payloadId, status: 'awaitingChoice' });
+    }
+  }
+  return findNextDeadline(transaction);
+}
+
+/** Moves a Bluetooth payload to the internet, for which it is encrypted again. */
+export async function moveToInternet(transaction: Transaction, payloadId: string): Promise<void> {
+  await transaction
+    .update(outboxPayloads)
+    .set({ transport: 'internet', fallback: null, fallbackAt: null })
+    .where(eq(outboxPayloads.id, payloadId));
+  await transaction
+    .update(outboxEntries)
+    .set({ nonce: null, ciphertext: null })
+    .where(and(eq(outboxEntries.payloadId, payloadId), eq(outboxEntries.isSent, false)));
+}
+
+export function computeFallbackTime(clock: Clock): number {
+  return clock.getTime() + BLUETOOTH_DELIVERY_TIMEOUT_MS;
+}
+
+async function findNextDeadline(reader: Reader): Promise<number | undefined> {
+  const deadlines: number[] = [];
+  for (const column of [outboxPayloads.expiresAt, outboxPayloads.fallbackAt]) {
+    const row = await reader
+      .select({ time: min(column) })
+      .from(outboxPayloads)
+      .get();
+    if (row?.time) deadlines.push(row.time);
+  }
+  return deadlines.length > 0 ? Math.min(...deadlines) : undefined;
+}

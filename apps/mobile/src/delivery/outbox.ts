@@ -1,0 +1,151 @@
+import { generateRandomId, type CryptoPrimitives } from '@alcove/crypto';
+import {
+  encodePlaintext,
+  ENVELOPE_TTL_MS,
+  type EnvelopeType,
+  type Payload,
+} from '@alcove/protocol';
+import { eq } from 'drizzle-orm';
+import { createNanoEvents } from 'nanoevents';
+import type { Database, Transaction } from '../database/database';
+import { outboxPayloads } from '../database/schema/delivery';
+import type { Device } from '../database/schema/devices';
+import { createTransactionEvent, type TransactionListener } from '../database/transaction-event';
+import type { DeviceDirectory } from '../devices/device-directory';
+import type { LocalDevice } from '../devices/local-device';
+import type { Diagnostics } from '../diagnostics/diagnostics';
+import type { Clock } from '../platform/clock';
+import { createBackgroundJob } from '../scheduling/background-job';
+import type { DeliveryProgress, ReportProgress } from './delivery-progress';
+import { createFanOut, type Recipients } from './fan-out';
+import { applyDeadlines, computeFallbackTime } from './outbox-deadlines';
+import { applyAck, applyDeliveryReceipt, applyResendRequest, type Ack } from './outbox-replies';
+import type { Route, TransportMode } from './route';
+
+export interface OutgoingPayload {
+  to: Recipients;
+  type: EnvelopeType;
+  route: Route;
+  payload: Payload;
+  /** Random by default. A payload that is already queued under this id is replaced. */
+  id?: string;
+  /** The message whose deletion also deletes this payload. */
+  messageSequence?: number;
+  /** Only these are sent to a contact whose changed key the user has not accepted. */
+  isVerificationStep?: boolean;
+}
+
+/** The durable queue of everything that this device sends. A `Sender` drains it. */
+export interface Outbox {
+  /** Queues a payload for known accounts or a known device, and returns its id. */
+  enqueuePayload: (transaction: Transaction, outgoing: OutgoingPayload) => Promise<string>;
+  /** Withdraws a payload from every device that it has not been sent to. */
+  cancelPayload: (transaction: Transaction, payloadId: string) => Promise<void>;
+  handleAck: (transaction: Transaction, ack: Ack) => Promise<void>;
+  handleDeliveryReceipt: (
+    transaction: Transaction,
+    sender: Device,
+    payloadIds: string[],
+  ) => Promise<void>;
+  handleResendRequest: (transaction: Transaction, sender: Device, nonce: string) => Promise<void>;
+  reportProgress: ReportProgress;
+  onProgress: (listener: TransactionListener<DeliveryProgress>) => void;
+  /** Reports, after the commit, that some entry may have become ready to send. */
+  onEntriesReady: (listener: () => void) => void;
+  dispose: () => void;
+}
+
+interface Dependencies {
+  clock: Clock;
+  crypto: CryptoPrimitives;
+  database: Database;
+  devices: Pick<DeviceDirectory, 'onTrustChange'>;
+  diagnostics: Diagnostics;
+  getTransportMode: () => TransportMode;
+  localDevice: LocalDevice;
+}
+
+export function createOutbox(dependencies: Dependencies): Outbox {
+  const { clock, crypto, database, devices, diagnostics, getTransportMode } = dependencies;
+  const events = createNanoEvents<{ entriesReady: () => void }>();
+  const progress = createTransactionEvent<DeliveryProgress>();
+  const context = { clock, getTransportMode, reportProgress: progress.emitEvent };
+  const fanOut = createFanOut(dependencies.localDevice, progress.emitEvent);
+  let nextDeadline: number | undefined;
+  const deadlineJob = createBackgroundJob({
+    name: 'Applying outbox deadlines',
+    clock,
+    diagnostics,
+    run: () =>
+      database.runTransaction(async (transaction) => {
+        nextDeadline = await applyDeadlines(transaction, context);
+        transaction.afterCommit(reportEntriesReady);
+        return nextDeadline;
+      }),
+  });
+
+  function reportEntriesReady(): void {
+    events.emit('entriesReady');
+  }
+
+  async function cancelPayload(transaction: Transaction, payloadId: string): Promise<void> {
+    await transaction.delete(outboxPayloads).where(eq(outboxPayloads.id, payloadId));
+  }
+
+  async function enqueuePayload(
+    transaction: Transaction,
+    outgoing: OutgoingPayload,
+  ): Promise<string> {
+    const { to, type, route, payload, messageSequence, isVerificationStep = false } = outgoing;
+    const id = outgoing.id ?? generateRandomId(crypto);
+    const expiresAt = clock.getTime() + ENVELOPE_TTL_MS[type];
+    const fallbackAt = route.fallback && computeFallbackTime(clock);
+    const plaintext = encodePlaintext({ id, payload });
+
+    if (outgoing.id) await cancelPayload(transaction, outgoing.id);
+    await transaction
+      .insert(outboxPayloads)
+      .values({
+        id,
+        type,
+        ...route,
+        fallbackAt,
+        expiresAt,
+        messageSequence,
+        isVerificationStep,
+        plaintext,
+      });
+    await fanOut.addRecipients(transaction, { id, type }, to);
+
+    transaction.afterCommit(reportEntriesReady);
+    if ((fallbackAt ?? expiresAt) < (nextDeadline ?? Infinity)) {
+      transaction.afterCommit(deadlineJob.requestRun);
+    }
+    return id;
+  }
+
+  devices.onTrustChange(async (transaction, { accountId, trust }) => {
+    await fanOut.updateAccount(transaction, accountId, trust);
+    transaction.afterCommit(reportEntriesReady);
+  });
+  deadlineJob.requestRun();
+
+  return {
+    enqueuePayload,
+    cancelPayload,
+    async handleAck(transaction, ack) {
+      await applyAck(transaction, context, ack);
+      if (ack.transport === 'bluetooth') transaction.afterCommit(reportEntriesReady);
+    },
+    handleDeliveryReceipt: (transaction, sender, payloadIds) =>
+      applyDeliveryReceipt(transaction, progress.emitEvent, sender, payloadIds),
+    async handleResendRequest(transaction, sender, nonce) {
+      await applyResendRequest(transaction, sender, nonce);
+      transaction.afterCommit(reportEntriesReady);
+    },
+    reportProgress: progress.emitEvent,
+    onProgress: progress.addListener,
+    onEntriesReady: (listener) => events.on('entriesReady', listener),
+    dispose: deadlineJob.dispose,
+  };
+}

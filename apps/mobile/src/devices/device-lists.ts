@@ -1,0 +1,69 @@
+import { computeFingerprint, deriveDeviceId, type CryptoPrimitives } from '@alcove/crypto';
+import type { ListedDevice } from '@alcove/protocol';
+import { and, asc, eq } from 'drizzle-orm';
+import type { Reader, Transaction } from '../database/database';
+import { devices, type Device } from '../database/schema/devices';
+
+export class InvalidDeviceListError extends Error {
+  override readonly name = 'InvalidDeviceListError';
+}
+
+export type CheckedDevice = Omit<Device, 'name'>;
+
+/** Throws unless the relay listed the keys that the device's id was derived from. */
+export function checkListedDevice(
+  primitives: CryptoPrimitives,
+  accountId: string,
+  listedDevice: ListedDevice,
+): CheckedDevice {
+  const { id, status, createdAt, lastSeenAt, identityPublicKey, pqPublicKey } = listedDevice;
+  const publicKeys = { identityPublicKey, pqPublicKey };
+  const fingerprint = computeFingerprint(primitives, publicKeys);
+  if (deriveDeviceId(fingerprint) !== id) {
+    throw new InvalidDeviceListError(`device id ${id} does not match its public keys`);
+  }
+  return { id, accountId, fingerprint, status, createdAt, lastSeenAt, ...publicKeys };
+}
+
+/** Stores an account's list. A device that the list omits is retired, and keeps its sessions. */
+export async function storeDevices(
+  transaction: Transaction,
+  accountId: string,
+  listedDevices: CheckedDevice[],
+): Promise<void> {
+  const belongsToAccount = eq(devices.accountId, accountId);
+  await transaction.update(devices).set({ status: 'retired' }).where(belongsToAccount);
+  for (const device of listedDevices) {
+    await transaction
+      .insert(devices)
+      .values(device)
+      .onConflictDoUpdate({
+        target: devices.id,
+        set: { status: device.status, lastSeenAt: device.lastSeenAt },
+        // The relay cannot move a known device to another account.
+        setWhere: belongsToAccount,
+      });
+  }
+}
+
+export function findDevice(reader: Reader, deviceId: string): Promise<Device | undefined> {
+  return reader.select().from(devices).where(eq(devices.id, deviceId)).get();
+}
+
+export async function listDevices(reader: Reader, accountId: string): Promise<Device[]> {
+  return reader
+    .select()
+    .from(devices)
+    .where(eq(devices.accountId, accountId))
+    .orderBy(asc(devices.createdAt));
+}
+
+export async function listActiveDevices(
+  reader: Reader,
+  accountId: string,
+): Promise<Pick<Device, 'id' | 'fingerprint'>[]> {
+  return reader
+    .select({ id: devices.id, fingerprint: devices.fingerprint })
+    .from(devices)
+    .where(and(eq(devices.accountId, accountId), eq(devices.status, 'active')));
+}

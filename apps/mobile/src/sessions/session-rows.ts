@@ -1,0 +1,100 @@
+import { deserializeSession, pruneSession, serializeSession, type Session } from '@alcove/crypto';
+import { MAX_SESSIONS_PER_DEVICE, SESSION_RECOVERY_INTERVAL_MS } from '@alcove/protocol';
+import { and, desc, eq, lte, notInArray, sql } from 'drizzle-orm';
+import type { Reader, Transaction } from '../database/database';
+import { sessionResets, sessions } from '../database/schema/sessions';
+
+export async function findSession(reader: Reader, sessionId: string): Promise<Session | undefined> {
+  const row = await reader
+    .select({ state: sessions.state })
+    .from(sessions)
+    .where(eq(sessions.id, sessionId))
+    .get();
+  return row && deserializeSession(row.state);
+}
+
+export async function findSendingSession(
+  reader: Reader,
+  deviceId: string,
+): Promise<Session | undefined> {
+  const row = await reader
+    .select({ state: sessions.state })
+    .from(sessions)
+    .where(and(eq(sessions.deviceId, deviceId), eq(sessions.canSend, true)))
+    .orderBy(desc(sessions.recency))
+    .limit(1)
+    .get();
+  return row && deserializeSession(row.state);
+}
+
+export async function updateSessionState(
+  transaction: Transaction,
+  session: Session,
+): Promise<void> {
+  await transaction
+    .update(sessions)
+    .set({ state: serializeSession(session) })
+    .where(eq(sessions.id, session.id));
+}
+
+/** Stores a session that was just created or has just decrypted, as the one to send on. */
+export async function storeSendingSession(
+  transaction: Transaction,
+  session: Session,
+): Promise<void> {
+  const deviceId = session.peerDeviceId;
+  const recency = sql`(select coalesce(max(recency), 0) + 1 from ${sessions} where device_id = ${deviceId})`;
+  await transaction
+    .insert(sessions)
+    .values({ id: session.id, deviceId, recency, canSend: true, state: serializeSession(session) })
+    .onConflictDoUpdate({
+      target: sessions.id,
+      set: { recency: sql`excluded.recency`, canSend: true, state: sql`excluded.state` },
+    });
+}
+
+export async function deleteSurplusSessions(
+  transaction: Transaction,
+  deviceId: string,
+): Promise<void> {
+  const isDevice = eq(sessions.deviceId, deviceId);
+  const latestIds = transaction
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(isDevice)
+    .orderBy(desc(sessions.recency))
+    .limit(MAX_SESSIONS_PER_DEVICE);
+  await transaction.delete(sessions).where(and(isDevice, notInArray(sessions.id, latestIds)));
+}
+
+/** Makes the next envelope to a device start a new session. Returns false if that was done recently. */
+export async function resetSessions(
+  transaction: Transaction,
+  deviceId: string,
+  time: number,
+): Promise<boolean> {
+  const resets = await transaction
+    .insert(sessionResets)
+    .values({ deviceId, resetAt: time })
+    .onConflictDoUpdate({
+      target: sessionResets.deviceId,
+      set: { resetAt: time },
+      setWhere: lte(sessionResets.resetAt, time - SESSION_RECOVERY_INTERVAL_MS),
+    })
+    .returning();
+  if (resets.length === 0) return false;
+  await transaction.update(sessions).set({ canSend: false }).where(eq(sessions.deviceId, deviceId));
+  return true;
+}
+
+export async function deleteExpiredSkippedKeys(
+  transaction: Transaction,
+  time: number,
+): Promise<void> {
+  for (const { id } of await transaction.select({ id: sessions.id }).from(sessions)) {
+    const session = await findSession(transaction, id);
+    const prunedSession = session && pruneSession(session, time);
+    if (prunedSession && prunedSession !== session)
+      await updateSessionState(transaction, prunedSession);
+  }
+}

@@ -1,0 +1,6 @@
+export * from './attachments';
+export * from './delivery';
+export * from './location';
+export * from './messaging';
+export * from './payload';
+export * from './profile';
