@@ -1,0 +1,31 @@
+import { createContactService, type ContactService } from '../features/contacts/contact-service';
+import {
+  createConversationService,
+  type ConversationService,
+} from '../features/messaging/conversation-service';
+import {
+  createMessagingService,
+  type MessagingService,
+} from '../features/messaging/messaging-service';
+import { createProfileService, type ProfileService } from '../features/profile/profile-service';
+import type { AccountContext, CoreServices } from './core-services';
+
+export interface FeatureServices {
+  contacts: ContactService;
+  profile: ProfileService;
+  conversations: ConversationService;
+  messaging: MessagingService;
+}
+
+export function createFeatureServices(context: AccountContext & CoreServices): FeatureServices {
+  const contacts = createContactService(context);
+  const profile = createProfileService(context);
+  const conversations = createConversationService(context);
+  const messaging = createMessagingService({ ...context, conversations, profile });
+  return {
+    contacts,
+    profile,
+    conversations,
+    messaging,
+  };
+}

@@ -1,0 +1,124 @@
+import { count, desc, eq, inArray, max, sql, type SQL } from 'drizzle-orm';
+import type { Reader } from '../../database/database';
+import {
+  conversations,
+  messages,
+  type ConversationRow,
+  type Message,
+} from '../../database/schema/messages';
+import { selectLeastTrustedState, type BadgeState } from '../../devices/badge-state';
+import { readContacts, type Contact } from '../contacts/contact-queries';
+
+/** A literal, because SQLite picks a partial index when it prepares the statement. */
+export const IS_UNREAD: SQL = sql`${messages.isUnread} = 1`;
+
+export interface Conversation {
+  id: string;
+  type: 'direct' | 'group';
+  title: string;
+  /** Everyone but the user. */
+  members: Contact[];
+  badgeState: BadgeState;
+  draft: string;
+  hasLeft: boolean;
+}
+
+export interface ConversationSummary extends Conversation {
+  lastMessage: Message | null;
+  unreadCount: number;
+}
+
+export interface MessagePage {
+  /** Oldest first. */
+  messages: Message[];
+  hasOlderMessages: boolean;
+}
+
+/** A direct conversation that has no row yet reads as an empty one. */
+export async function readConversationRow(
+  reader: Reader,
+  ownAccountId: string,
+  id: string,
+): Promise<ConversationRow> {
+  const row = await reader.select().from(conversations).where(eq(conversations.id, id)).get();
+  return (
+    row ?? { id, contactId: id, memberIds: [ownAccountId, id].sort(), draft: '', hasLeft: false }
+  );
+}
+
+export async function readConversation(
+  reader: Reader,
+  ownAccountId: string,
+  id: string,
+): Promise<Conversation> {
+  const row = await readConversationRow(reader, ownAccountId, id);
+  const otherIds = row.memberIds.filter((memberId) => memberId !== ownAccountId);
+  return buildConversation(row, await readContacts(reader, otherIds));
+}
+
+/** Lists the conversations that have a message or a draft, latest arrival first. */
+export async function listConversations(
+  reader: Reader,
+  ownAccountId: string,
+): Promise<ConversationSummary[]> {
+  const lastSequence = reader
+    .select({ sequence: max(messages.sequence) })
+    .from(messages)
+    .where(eq(messages.conversationId, conversations.id));
+  const rows = await reader
+    .select({ conversation: conversations, lastMessage: messages })
+    .from(conversations)
+    .leftJoin(messages, inArray(messages.sequence, lastSequence))
+    .orderBy(desc(messages.sequence));
+  const unreadRows = await reader
+    .select({ conversationId: messages.conversationId, unreadCount: count() })
+    .from(messages)
+    .where(IS_UNREAD)
+    .groupBy(messages.conversationId);
+  const unreadCounts = new Map(unreadRows.map((row) => [row.conversationId, row.unreadCount]));
+
+  const otherIds = new Set(rows.flatMap(({ conversation }) => conversation.memberIds));
+  otherIds.delete(ownAccountId);
+  const contacts = await readContacts(reader, [...otherIds]);
+  const contactsById = new Map(contacts.map((contact) => [contact.accountId, contact]));
+
+  return rows
+    .filter(({ conversation, lastMessage }) => lastMessage !== null || conversation.draft !== '')
+    .map(({ conversation, lastMessage }) => {
+      const members = conversation.memberIds.flatMap((id) => contactsById.get(id) ?? []);
+      const unreadCount = unreadCounts.get(conversation.id) ?? 0;
+      return { ...buildConversation(conversation, members), lastMessage, unreadCount };
+    });
+}
+
+export async function readLatestMessages(
+  reader: Reader,
+  conversationId: string,
+  messageCount: number,
+): Promise<MessagePage> {
+  const rows = await reader
+    .select()
+    .from(messages)
+    .where(eq(messages.conversationId, conversationId))
+    .orderBy(desc(messages.sequence))
+    .limit(messageCount + 1);
+  return {
+    messages: rows.slice(0, messageCount).reverse(),
+    hasOlderMessages: rows.length > messageCount,
+  };
+}
+
+function buildConversation(row: ConversationRow, members: Contact[]): Conversation {
+  return {
+    id: row.id,
+    type: row.contactId ? 'direct' : 'group',
+    title: members
+      .map(({ displayName }) => displayName)
+      .sort()
+      .join(', '),
+    members,
+    badgeState: selectLeastTrustedState(members.map(({ badgeState }) => badgeState)),
+    draft: row.draft,
+    hasLeft: row.hasLeft,
+  };
+}
