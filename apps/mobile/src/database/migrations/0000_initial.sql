@@ -183,4 +183,8 @@ CREATE TABLE `sessions` (
 	FOREIGN KEY (`device_id`) REFERENCES `devices`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `sessions_device` ON `sessions` (`device_id`,`recency`);
+CREATE INDEX `sessions_device` ON `sessions` (`device_id`,`recency`);--> statement-breakpoint
+CREATE TABLE `shortcut_contacts` (
+	`account_id` text PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
