@@ -1,0 +1,15 @@
+<resources>
+  <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="android:windowBackground">@color/brand_background</item>
+    <!-- The app switcher shows this colour instead of a screenshot. -->
+    <item name="android:colorBackground">@color/brand_background</item>
+    <item name="colorAccent">@color/accent</item>
+  </style>
+
+  <style name="LaunchTheme" parent="Theme.SplashScreen">
+    <item name="windowSplashScreenBackground">@color/brand_background</item>
+    <item name="windowSplashScreenAnimatedIcon">@drawable/ic_launcher_foreground</item>
+    <item name="postSplashScreenTheme">@style/AppTheme</item>
+  </style>
+</resources>
