@@ -1,13 +1,13 @@
 import type { Permission } from 'react-native-permissions';
 import { describe, expect, it } from 'vitest';
 import type { PermissionStatus } from '../platform/permissions';
-import { createPermissions, type OperatingSystem, type PermissionsLibrary } from './permissions';
+import { createPermissions, type PlatformVersion, type PermissionsLibrary } from './permissions';
 
 type StatusMap = Partial<Record<Permission, PermissionStatus>>;
 
-const ANDROID_11: OperatingSystem = { OS: 'android', Version: 30 };
-const ANDROID_14: OperatingSystem = { OS: 'android', Version: 34 };
-const IOS: OperatingSystem = { OS: 'ios', Version: '18.2' };
+const ANDROID_11: PlatformVersion = { OS: 'android', Version: 30 };
+const ANDROID_14: PlatformVersion = { OS: 'android', Version: 34 };
+const IOS: PlatformVersion = { OS: 'ios', Version: '18.2' };
 
 class FakePermissionsLibrary implements PermissionsLibrary {
   readonly prompts: Permission[][] = [];

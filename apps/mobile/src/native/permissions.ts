@@ -7,15 +7,15 @@ type PermissionMap = Record<Exclude<PermissionName, 'notifications'>, Permission
 
 /** The part of react-native-permissions that the adapter calls. */
 export interface PermissionsLibrary {
-  checkMultiple(permissions: Permission[]): Promise<StatusMap>;
-  requestMultiple(permissions: Permission[]): Promise<StatusMap>;
-  checkNotifications(): Promise<{ status: PermissionStatus }>;
-  requestNotifications(): Promise<{ status: PermissionStatus }>;
-  openSettings(): Promise<void>;
+  checkMultiple: (permissions: Permission[]) => Promise<StatusMap>;
+  requestMultiple: (permissions: Permission[]) => Promise<StatusMap>;
+  checkNotifications: () => Promise<{ status: PermissionStatus }>;
+  requestNotifications: () => Promise<{ status: PermissionStatus }>;
+  openSettings: () => Promise<void>;
 }
 
 /** The part of React Native's `Platform` that selects the system permissions. */
-export interface OperatingSystem {
+export interface PlatformVersion {
   OS: string;
   Version: string | number;
 }
@@ -50,9 +50,9 @@ const STATUSES_BY_PRECEDENCE: PermissionStatus[] = ['unavailable', 'blocked', 'd
 
 export function createPermissions(
   library: PermissionsLibrary,
-  operatingSystem: OperatingSystem,
+  platform: PlatformVersion,
 ): Permissions {
-  const systemPermissions = getSystemPermissions(operatingSystem);
+  const systemPermissions = getSystemPermissions(platform);
   const pendingRequests = new Map<PermissionName, Promise<PermissionStatus>>();
   // Android cancels a request made while another prompt is open; the library reports 'blocked'.
   const promptMutex = new Mutex();
@@ -80,7 +80,7 @@ export function createPermissions(
   return { checkPermission, requestPermission, openSettings: () => library.openSettings() };
 }
 
-function getSystemPermissions({ OS, Version }: OperatingSystem): PermissionMap {
+function getSystemPermissions({ OS, Version }: PlatformVersion): PermissionMap {
   if (OS === 'ios') return IOS_PERMISSIONS;
   if (Number(Version) >= ANDROID_12_API_LEVEL) return ANDROID_PERMISSIONS;
   // Before Android 12, a Bluetooth scan needs the location permission.

@@ -11,11 +11,11 @@ export type PermissionStatus = 'granted' | 'limited' | 'denied' | 'blocked' | 'u
 
 export interface Permissions {
   /** Never shows a prompt. */
-  checkPermission(name: PermissionName): Promise<PermissionStatus>;
+  checkPermission: (name: PermissionName) => Promise<PermissionStatus>;
   /** Concurrent requests for one permission share one prompt. */
-  requestPermission(name: PermissionName): Promise<PermissionStatus>;
+  requestPermission: (name: PermissionName) => Promise<PermissionStatus>;
   /** Opens the app's page in the system settings. */
-  openSettings(): Promise<void>;
+  openSettings: () => Promise<void>;
 }
 
 export function isPermissionGranted(status: PermissionStatus): boolean {

@@ -1,0 +1,65 @@
+import { createStore } from 'zustand/vanilla';
+import type {
+  CallNotification,
+  ChatNotification,
+  NotificationAction,
+  Notifications,
+} from '../../src/platform/notifications';
+import type { Unsubscribe } from '../../src/platform/unsubscribe';
+
+export interface DisplayedNotifications {
+  chats: ChatNotification[];
+  call: CallNotification | null;
+}
+
+export class FakeNotifications implements Notifications {
+  readonly store = createStore<DisplayedNotifications>(() => ({ chats: [], call: null }));
+  private actionListener: ((action: NotificationAction) => void) | null = null;
+
+  pressAction(action: NotificationAction): void {
+    this.actionListener?.(action);
+  }
+
+  showChatNotification(notification: ChatNotification): Promise<void> {
+    return this.updateState({
+      chats: [...this.listOtherChats(notification.conversationId), notification],
+    });
+  }
+
+  cancelChatNotification(conversationId: string): Promise<void> {
+    return this.updateState({ chats: this.listOtherChats(conversationId) });
+  }
+
+  showCallNotification(call: CallNotification): Promise<void> {
+    return this.updateState({ call });
+  }
+
+  cancelCallNotification(): Promise<void> {
+    return this.updateState({ call: null });
+  }
+
+  cancelAllNotifications(): Promise<void> {
+    return this.updateState({ chats: [], call: null });
+  }
+
+  hasNotifications(): Promise<boolean> {
+    const { chats, call } = this.store.getState();
+    return Promise.resolve(chats.length > 0 || call !== null);
+  }
+
+  onAction(listener: (action: NotificationAction) => void): Unsubscribe {
+    this.actionListener = listener;
+    return () => {
+      this.actionListener = null;
+    };
+  }
+
+  private listOtherChats(conversationId: string): ChatNotification[] {
+    return this.store.getState().chats.filter((chat) => chat.conversationId !== conversationId);
+  }
+
+  private updateState(changes: Partial<DisplayedNotifications>): Promise<void> {
+    this.store.setState(changes);
+    return Promise.resolve();
+  }
+}
