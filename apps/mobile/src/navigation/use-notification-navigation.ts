@@ -1,0 +1,29 @@
+import { useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../store/account-context';
+import { useMainNavigation, type MainParamList } from './routes';
+
+/** Opens the chat of a pressed notification, and reports which chat is on the screen. */
+export function useNotificationNavigation(): void {
+  const navigation = useMainNavigation();
+  const { notifications } = useServices();
+  const { requestedConversationId } = useStore(notifications.store);
+  const visibleConversationId = useNavigationState(({ routes, index }) => {
+    const route = routes[index];
+    return route?.name === 'Chat' ? (route.params as MainParamList['Chat']).conversationId : null;
+  });
+
+  useEffect(() => {
+    if (requestedConversationId === null) return;
+    notifications.clearRequestedConversation();
+    if (requestedConversationId !== visibleConversationId) {
+      navigation.push('Chat', { conversationId: requestedConversationId });
+    }
+  }, [navigation, notifications, requestedConversationId, visibleConversationId]);
+
+  useEffect(() => {
+    notifications.setVisibleConversation(visibleConversationId);
+    return () => notifications.setVisibleConversation(null);
+  }, [notifications, visibleConversationId]);
+}
