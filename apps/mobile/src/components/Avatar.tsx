@@ -1,0 +1,56 @@
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { avatarSizes, createStylesHook, sizes, type TextVariant } from '../theme';
+import { getInitials } from './formatting/names';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+type AvatarSize = keyof typeof avatarSizes;
+
+const INITIALS_VARIANTS: Record<AvatarSize, TextVariant> = {
+  small: 'labelMedium',
+  regular: 'titleSmall',
+  medium: 'titleLarge',
+  large: 'headlineSmall',
+  huge: 'displayMedium',
+};
+
+interface AvatarProps {
+  /** `null` for a group. */
+  accountId: string | null;
+  name: string;
+  size?: AvatarSize;
+}
+
+export function Avatar({ accountId, name, size = 'regular' }: AvatarProps): ReactElement {
+  const styles = useStyles();
+  const isGroup = accountId === null;
+  const initials = isGroup ? '' : getInitials(name);
+  return (
+    <View
+      aria-hidden
+      style={[styles.avatar, { width: avatarSizes[size], height: avatarSizes[size] }]}
+    >
+      {initials === '' ? (
+        <Icon icon={isGroup ? Users : User} size="medium" />
+      ) : (
+        <Text variant={INITIALS_VARIANTS[size]} allowFontScaling={false}>
+          {initials}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+  },
+}));

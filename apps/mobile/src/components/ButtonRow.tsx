@@ -1,0 +1,17 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+
+/** Buttons side by side. They wrap onto separate lines when their labels need the width. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});

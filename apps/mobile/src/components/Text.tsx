@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { maxFontScales, typography, useColors, type ColorName, type TextVariant } from '../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'bodyLarge',
+  color = 'textPrimary',
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScales.body}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

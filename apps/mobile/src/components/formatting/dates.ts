@@ -1,0 +1,35 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+
+const DAYS_PER_WEEK = 7;
+
+/** `14:32` */
+export function formatTime(time: number): string {
+  return format(time, 'HH:mm');
+}
+
+/** `8 Jan 2027` */
+export function formatDate(time: number): string {
+  return format(time, 'd MMM yyyy');
+}
+
+/** `Today`, `Yesterday`, `Tue`, `2 Jan` or `2 Nov 2026`, relative to `now`. */
+export function formatDay(time: number, now: number): string {
+  const elapsedDays = differenceInCalendarDays(now, time);
+  if (elapsedDays === 0) {
+    return 'Today';
+  }
+  if (elapsedDays === 1) {
+    return 'Yesterday';
+  }
+  if (elapsedDays > 0 && elapsedDays < DAYS_PER_WEEK) {
+    return format(time, 'EEE');
+  }
+  return isSameYear(time, now) ? format(time, 'd MMM') : formatDate(time);
+}
+
+/** The time of day if `time` is today, otherwise the day. For list rows. */
+export function formatTimestamp(time: number, now: number): string {
+  return differenceInCalendarDays(now, time) === 0 ? formatTime(time) : formatDay(time, now);
+}
