@@ -1,0 +1,31 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ChatScreen } from '../screens/chat/ChatScreen';
+import { AddContactScreen } from '../screens/contacts/AddContactScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { BlockedContactsScreen } from '../screens/settings/BlockedContactsScreen';
+import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
+import { KeysScreen } from '../screens/settings/KeysScreen';
+import type { MainParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { useStackOptions } from './use-stack-options';
+
+const Stack = createNativeStackNavigator<MainParamList>();
+
+export function MainNavigator(): ReactElement {
+  const screenOptions = useStackOptions();
+  return (
+    <ThemedNavigationContainer>
+      <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="AddContact" component={AddContactScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Keys" component={KeysScreen} />
+        <Stack.Screen name="BlockedContacts" component={BlockedContactsScreen} />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+      </Stack.Navigator>
+    </ThemedNavigationContainer>
+  );
+}

@@ -1,0 +1,55 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { ChatsScreen } from '../screens/chats/ChatsScreen';
+import { ContactsScreen } from '../screens/contacts/ContactsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { sizes, typography, useColors } from '../theme';
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelPosition: 'below-icon',
+        // The library's default weight would select another face of the family.
+        tabBarLabelStyle: [typography.caption, { fontWeight: 'normal' }],
+        tabBarStyle: {
+          height: sizes.tabBar + insets.bottom,
+          borderTopWidth: sizes.border,
+          elevation: 0,
+        },
+      }}
+    >
+      <Tab.Screen name="Chats" component={ChatsScreen} options={createTabOptions(MessageSquare)} />
+      <Tab.Screen name="Contacts" component={ContactsScreen} options={createTabOptions(Users)} />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions(SlidersHorizontal)}
+      />
+    </Tab.Navigator>
+  );
+}
+
+function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused }) => (
+      <Icon icon={icon} color={focused ? 'accentText' : 'textSecondary'} />
+    ),
+  };
+}

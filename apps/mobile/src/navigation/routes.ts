@@ -1,0 +1,43 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type SignUpParamList = {
+  Welcome: undefined;
+  PhoneNumber: undefined;
+  Code: { phoneE164: string };
+};
+
+export type TabParamList = {
+  Chats: undefined;
+  Contacts: undefined;
+  Settings: undefined;
+};
+
+export type MainParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** A direct conversation's id is the contact's account id. */
+  Chat: { conversationId: string };
+  AddContact: undefined;
+  EditProfile: undefined;
+  Keys: undefined;
+  BlockedContacts: undefined;
+  Diagnostics: undefined;
+};
+
+export type SignUpScreenProps<Route extends keyof SignUpParamList> = NativeStackScreenProps<
+  SignUpParamList,
+  Route
+>;
+
+export type MainScreenProps<Route extends keyof MainParamList> = NativeStackScreenProps<
+  MainParamList,
+  Route
+>;
+
+/** The signed-in stack's navigation, for a tab or a component inside a screen. */
+export function useMainNavigation(): NativeStackNavigationProp<MainParamList> {
+  return useNavigation<NativeStackNavigationProp<MainParamList>>();
+}

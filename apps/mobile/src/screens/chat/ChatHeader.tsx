@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Header } from '../../components/Header';
+import { NameWithBadge } from '../../components/NameWithBadge';
+import { BADGE_LABELS } from '../../components/SecurityBadge';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { Conversation } from '../../features/messaging/conversation-queries';
+import { useSettings } from '../../store/app-context';
+import { maxFontScales, sizes, spacing } from '../../theme';
+import { ConversationAvatar } from '../chats/ConversationAvatar';
+import { ConversationSheet } from '../chats/ConversationSheet';
+import { TRANSPORT_LABELS } from './message-text';
+
+export function ChatHeader({ conversation }: { conversation: Conversation }): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openDetails(): void {
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <>
+      <Header title={<ChatTitle conversation={conversation} onPress={openDetails} />} />
+      {isSheetOpen && (
+        <ConversationSheet conversation={conversation} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+interface ChatTitleProps {
+  conversation: Conversation;
+  onPress: () => void;
+}
+
+function ChatTitle({ conversation, onPress }: ChatTitleProps): ReactElement {
+  const { title, badgeState } = conversation;
+  const { transportMode } = useSettings();
+  const transport = transportMode === 'internetOnly' ? 'internet' : 'bluetooth';
+  return (
+    <Touchable accessibilityHint="Opens details" onPress={onPress} style={styles.title}>
+      <ConversationAvatar conversation={conversation} size="small" />
+      <View style={styles.labels}>
+        <NameWithBadge name={title} badgeState={badgeState} variant="titleMedium" />
+        <Text
+          variant="labelSmall"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontScales.fixedBox}
+        >
+          {badgeState === 'verified' && `${BADGE_LABELS.verified} · `}
+          {TRANSPORT_LABELS[transport]}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  labels: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { TextLink } from '../../components/TextLink';
+import type { Message } from '../../database/schema/messages';
+import { useServices } from '../../store/account-context';
+import { useAsyncAction } from '../../store/use-async-action';
+import { spacing } from '../../theme';
+
+const FAILURE_REASONS: Record<NonNullable<Message['failureReason']>, string> = {
+  noActiveDevice: 'They aren’t signed in on any phone.',
+  expired: 'It didn’t reach them within 30 days.',
+  rejected: 'The server refused it.',
+};
+
+/** Below an outgoing message that stays undelivered until the user acts. */
+export function DeliveryProblem({ message }: { message: Message }): ReactElement | null {
+  const { failureReason, sequence, status } = message;
+  const { messaging } = useServices();
+  const [retryMessage] = useAsyncAction(messaging.retryMessage);
+  const [sendOverInternet] = useAsyncAction(messaging.sendOverInternet);
+
+  if (status === 'failed') {
+    return (
+      <View style={styles.row}>
+        <Text variant="bodySmall" color="danger" align="right" style={styles.reason}>
+          Not delivered. {failureReason && FAILURE_REASONS[failureReason]}
+        </Text>
+        <TextLink label="Retry" onPress={() => retryMessage(sequence)} />
+      </View>
+    );
+  }
+  if (status === 'awaitingChoice') {
+    return (
+      <View style={styles.row}>
+        <Text variant="bodySmall" color="textSecondary" align="right" style={styles.reason}>
+          Not delivered nearby.
+        </Text>
+        <TextLink label="Send over internet?" onPress={() => sendOverInternet(sequence)} />
+      </View>
+    );
+  }
+  return null;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  reason: { flexShrink: 1 },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text } from '../../components/Text';
+import type { Message } from '../../database/schema/messages';
+import type { Conversation } from '../../features/messaging/conversation-queries';
+import { getBubbleColors } from './bubble-colors';
+import { describeMessage } from './message-text';
+
+export interface MessageBodyProps {
+  message: Message;
+  conversation: Conversation;
+  /** Opens the message's actions. A control inside the body passes it as its `onLongPress`. */
+  onSelect: () => void;
+}
+
+export function MessageBody(props: MessageBodyProps): ReactElement {
+  const { message, conversation } = props;
+  const { content } = message;
+  const color = getBubbleColors(message).primary;
+  switch (content.kind) {
+    case 'text':
+      return <Text color={color}>{content.text}</Text>;
+    default:
+      return <Text color={color}>{describeMessage(message, conversation)}</Text>;
+  }
+}

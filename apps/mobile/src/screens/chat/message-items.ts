@@ -1,0 +1,23 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { formatDay } from '../../components/formatting/dates';
+import type { Message } from '../../database/schema/messages';
+import type { MessagePage } from '../../features/messaging/conversation-queries';
+
+export interface MessageItem {
+  message: Message;
+  /** Set on the first message of each day. */
+  dayLabel: string | null;
+}
+
+export function listMessageItems(
+  { messages, hasOlderMessages }: MessagePage,
+  now: number,
+): MessageItem[] {
+  return messages.map((message, index) => {
+    const previous = messages[index - 1];
+    const isFirstOfDay = previous
+      ? !isSameDay(previous.createdAt, message.createdAt)
+      : !hasOlderMessages;
+    return { message, dayLabel: isFirstOfDay ? formatDay(message.createdAt, now) : null };
+  });
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DigitGroups } from '../../components/DigitGroups';
+import { formatDate } from '../../components/formatting/dates';
+import { formatCount } from '../../components/formatting/quantities';
+import { Header } from '../../components/Header';
+import { Heading } from '../../components/Heading';
+import { OutlinedBox } from '../../components/OutlinedBox';
+import { SettingsRow } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { useLifecycle } from '../../store/app-context';
+import { useAsyncValue } from '../../store/use-async-value';
+import { spacing } from '../../theme';
+import { KeyCheck } from './KeyCheck';
+
+export function KeysScreen(): ReactElement {
+  const summary = useAsyncValue(useLifecycle().getKeySummary);
+  return (
+    <Screen header={<Header title="Keys on this phone" />} footer={<KeyCheck />}>
+      <View style={styles.introduction}>
+        <Heading>{'Made here.\nKept here.'}</Heading>
+        <Text color="textSecondary">
+          Your private keys are stored in this phone’s keystore. Alcove never uploads them.
+        </Text>
+        <OutlinedBox>
+          <Text variant="labelSmall" color="textSecondary">
+            This phone’s key code
+          </Text>
+          {summary && <DigitGroups label="Key code" digits={summary.numericFingerprint} />}
+        </OutlinedBox>
+      </View>
+      <SectionLabel>Keys</SectionLabel>
+      <SettingsRow
+        title="Identity key"
+        subtitle={summary && `Proves it’s you · created ${formatDate(summary.createdAt)}`}
+        trailing={<Tag label="Curve25519" />}
+      />
+      <SettingsRow
+        title="Post-quantum key"
+        subtitle="Guards against future computers"
+        trailing={<Tag label="ML-KEM-1024" />}
+      />
+      <SettingsRow
+        title="Conversation keys"
+        subtitle={
+          summary && `${formatCount(summary.sessionCount, 'device')} · a new key for every message`
+        }
+      />
+      <SettingsRow
+        title="Storage key"
+        subtitle="Locks messages and voice profiles here"
+        trailing={<Tag label="AES-256" />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.sm,
+  },
+});

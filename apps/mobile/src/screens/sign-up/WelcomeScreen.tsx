@@ -1,0 +1,55 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Heading } from '../../components/Heading';
+import { Icon } from '../../components/Icon';
+import { Mark } from '../../components/Mark';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import type { SignUpScreenProps } from '../../navigation/routes';
+import { maxFontScales, spacing } from '../../theme';
+
+/** Shown only in the `signedOut` state, in which the keys have been stored and read back. */
+export function WelcomeScreen({ navigation }: SignUpScreenProps<'Welcome'>): ReactElement {
+  return (
+    <Screen
+      margin="wide"
+      contentStyle={styles.content}
+      footer={
+        <>
+          <View style={styles.keyStatus}>
+            <Icon icon={KeyRound} size="small" color="accentText" />
+            <Text variant="bodySmall" color="textSecondary" style={styles.keyStatusText}>
+              Your keys were created on this phone
+            </Text>
+          </View>
+          <Button
+            label="Continue with phone number"
+            onPress={() => navigation.navigate('PhoneNumber')}
+          />
+        </>
+      }
+    >
+      <Mark size="large" />
+      <Heading variant="displayLarge" maxFontSizeMultiplier={maxFontScales.fixedBox}>
+        Alcove
+      </Heading>
+      <Text variant="titleMedium" color="textSecondary" align="center">
+        {'Calls and messages that\nonly your phones can open.'}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  keyStatus: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  keyStatusText: { flexShrink: 1 },
+});

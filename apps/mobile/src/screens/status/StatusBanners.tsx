@@ -1,0 +1,31 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Banner } from '../../components/Banner';
+import { useServices } from '../../store/account-context';
+
+/** App-wide conditions, shown below the header of every tab and chat. */
+export function StatusBanners(): ReactElement {
+  const { connection, database } = useServices();
+  const isOffline = useStore(connection.store, ({ status }) => status === 'disconnected');
+  const { isWriteFailing } = useStore(database.store);
+  return (
+    <>
+      {isOffline && (
+        <Banner
+          icon={WifiOff}
+          message="No connection"
+          action={{ label: 'Reconnect', onPress: connection.openConnection }}
+        />
+      )}
+      {isWriteFailing && (
+        <Banner
+          icon={HardDrive}
+          tone="danger"
+          message="Alcove can’t save. Free up space on this phone to send and receive messages."
+        />
+      )}
+    </>
+  );
+}
