@@ -15,9 +15,11 @@ import { FakeOpSqlite } from './fake-op-sqlite';
 import { FakePermissions } from './fake-permissions';
 import type { FakePhoneStorage } from './fake-phone-storage';
 import { FakeReactNativeFs } from './fake-react-native-fs';
+import { createFakeSystemAdapters, type FakeSystemAdapters } from './fake-system-adapters';
 import { FaultInjector } from './fault-injector';
 
-export interface FakeAdapters extends PlatformAdapters {
+export interface FakeAdapters
+  extends Omit<PlatformAdapters, keyof FakeSystemAdapters>, FakeSystemAdapters {
   readonly faults: FaultInjector;
   readonly keychain: FakeKeychain;
   readonly clock: FakeClock;
@@ -53,5 +55,6 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     deviceInfo: new FakeDeviceInfo(storage.operatingSystem),
     clipboard: new FakeClipboard(),
     permissions: new FakePermissions(),
+    ...createFakeSystemAdapters(),
   };
 }

@@ -7,7 +7,15 @@ import {
   createMessagingService,
   type MessagingService,
 } from '../features/messaging/messaging-service';
+import {
+  createNotificationService,
+  type NotificationService,
+} from '../features/notifications/notification-service';
 import { createProfileService, type ProfileService } from '../features/profile/profile-service';
+import {
+  createShortcutService,
+  type ShortcutService,
+} from '../features/shortcuts/shortcut-service';
 import type { AccountContext, CoreServices } from './core-services';
 
 export interface FeatureServices {
@@ -15,6 +23,8 @@ export interface FeatureServices {
   profile: ProfileService;
   conversations: ConversationService;
   messaging: MessagingService;
+  notifications: NotificationService;
+  shortcuts: ShortcutService;
 }
 
 export function createFeatureServices(context: AccountContext & CoreServices): FeatureServices {
@@ -22,10 +32,13 @@ export function createFeatureServices(context: AccountContext & CoreServices): F
   const profile = createProfileService(context);
   const conversations = createConversationService(context);
   const messaging = createMessagingService({ ...context, conversations, profile });
+  const notifications = createNotificationService(context);
   return {
     contacts,
     profile,
     conversations,
     messaging,
+    notifications,
+    shortcuts: createShortcutService(context),
   };
 }

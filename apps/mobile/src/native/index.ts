@@ -9,23 +9,42 @@ import { Config } from 'react-native-config';
 import { getModel } from 'react-native-device-info';
 import * as Keychain from 'react-native-keychain';
 import { getCountry } from 'react-native-localize';
+import * as NotifyKit from 'react-native-notify-kit';
 import RNPermissions from 'react-native-permissions';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { PlatformAdapters } from '../platform/platform-adapters';
 import { createAppState } from './app-state';
+import { createAssistantShortcuts } from './assistant-shortcuts';
 import { createClipboard } from './clipboard';
 import { systemClock } from './clock';
 import { createDeviceInfo } from './device-info';
 import { createFileSystem } from './file-system';
+import { createForegroundService } from './foreground-service';
 import { createKeyValueStorage } from './key-value-storage';
 import { createKeystore } from './keystore';
+import { createLockScreen } from './lock-screen';
+import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
 import { parseServerUrl } from './server-url';
+import { createSocketPushService } from './socket-push-service';
+import NativeAssistantShortcuts from './specs/NativeAssistantShortcuts';
+import NativeLockScreen from './specs/NativeLockScreen';
 import { createSqlite } from './sqlite';
 
 export function createNativeAdapters(
   serverUrl = parseServerUrl(Config.ALCOVE_SERVER_URL),
 ): PlatformAdapters {
+  const appState = createAppState(AppState);
+  const deviceInfo = createDeviceInfo({ platform: Platform, getModel, getCountry });
+  const { operatingSystem } = deviceInfo;
+  const permissions = createPermissions(RNPermissions, Platform);
+  const foregroundService = createForegroundService({
+    library: NotifyKit,
+    operatingSystem,
+    appState,
+    permissions,
+  });
+
   return {
     serverUrl,
     clock: systemClock,
@@ -34,9 +53,14 @@ export function createNativeAdapters(
     fileSystem: createFileSystem(ReactNativeFs),
     sqlite: createSqlite({ isSQLCipher, openAsync }),
     keyValueStorage: createKeyValueStorage(AsyncStorage),
-    appState: createAppState(AppState),
-    deviceInfo: createDeviceInfo({ platform: Platform, getModel, getCountry }),
+    appState,
+    deviceInfo,
     clipboard: createClipboard(Clipboard),
-    permissions: createPermissions(RNPermissions, Platform),
+    permissions,
+    foregroundService,
+    push: createSocketPushService(foregroundService),
+    localNotifications: createNotifications(NotifyKit, operatingSystem),
+    lockScreen: createLockScreen(NativeLockScreen),
+    assistantShortcuts: createAssistantShortcuts(NativeAssistantShortcuts),
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { LifecycleState } from '../application/lifecycle-state';
+import { LockScreenGate } from '../components/LockScreenGate';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
 import { ProgressScreen } from '../screens/startup/ProgressScreen';
 import { StartupFailureScreen } from '../screens/startup/StartupFailureScreen';
@@ -33,7 +34,11 @@ export function RootNavigator(): ReactElement {
 function AccountScreens(): ReactElement {
   const profile = useOwnProfile();
   if (profile) {
-    return <MainNavigator />;
+    return (
+      <LockScreenGate>
+        <MainNavigator />
+      </LockScreenGate>
+    );
   }
   return (
     <BrandLayout>

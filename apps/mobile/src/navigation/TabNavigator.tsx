@@ -14,12 +14,16 @@ import { ContactsScreen } from '../screens/contacts/ContactsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { sizes, typography, useColors } from '../theme';
 import type { TabParamList } from './routes';
+import { useNotificationNavigation } from './use-notification-navigation';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // The tabs stay mounted at the bottom of the stack, so they handle requests from outside the app.
+  useNotificationNavigation();
+
   return (
     <Tab.Navigator
       screenOptions={{

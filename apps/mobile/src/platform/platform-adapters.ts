@@ -1,12 +1,17 @@
 import type { CryptoPrimitives } from '@alcove/crypto';
 import type { AppState } from './app-state';
+import type { AssistantShortcuts } from './assistant-shortcuts';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DeviceInfo } from './device-info';
 import type { FileSystem } from './file-system';
+import type { ForegroundService } from './foreground-service';
 import type { KeyValueStorage } from './key-value-storage';
 import type { Keystore } from './keystore';
+import type { LockScreen } from './lock-screen';
+import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
+import type { PushService } from './push-service';
 import type { Sqlite } from './sqlite';
 
 /** Everything that the app needs from the device. An entry point supplies the implementations. */
@@ -22,4 +27,9 @@ export interface PlatformAdapters {
   readonly deviceInfo: DeviceInfo;
   readonly clipboard: Clipboard;
   readonly permissions: Permissions;
+  readonly foregroundService: ForegroundService;
+  readonly push: PushService;
+  readonly localNotifications: Notifications;
+  readonly lockScreen: LockScreen;
+  readonly assistantShortcuts: AssistantShortcuts;
 }

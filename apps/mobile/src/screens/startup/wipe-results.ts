@@ -13,6 +13,7 @@ const PRIVATE_KEYS = { title: 'Private keys', detail: 'No longer in the keystore
 const MESSAGES = { title: 'Messages and conversation keys', detail: 'Database deleted' };
 const VOICE_PROFILES = { title: 'Voice profiles', detail: 'Deleted with the database' };
 const FILES = { title: 'Files and voice notes', detail: 'No files left' };
+const SYSTEM_ITEMS = { title: 'Notifications and shortcuts', detail: 'None left on this phone' };
 const SETTINGS = { title: 'Settings', detail: 'Back to their defaults' };
 
 // A `Record`, so that a new wipe location cannot be left off the screen.
@@ -21,6 +22,8 @@ const ITEMS_BY_LOCATION: Record<WipeLocation, WipeItem[]> = {
   installationSecret: [PRIVATE_KEYS],
   database: [MESSAGES, VOICE_PROFILES],
   files: [FILES],
+  notifications: [SYSTEM_ITEMS],
+  shortcuts: [SYSTEM_ITEMS],
   settings: [SETTINGS],
 };
 

@@ -1,0 +1,56 @@
+import type { Lifecycle } from '../../src/application/lifecycle';
+import type { Settings } from '../../src/features/settings/settings-service';
+import type { AppStatus } from '../../src/platform/app-state';
+import type { PermissionName, PermissionStatus } from '../../src/platform/permissions';
+import { setOnline } from './connectivity';
+import type { DeviceOptions } from './device-options';
+import { deleteAppStorage, type PreviewAdapters } from './preview-adapters';
+import { createSystemControls, type SystemControls } from './system-controls';
+
+/**
+ * What happens to a phone outside the app. The panel and the end-to-end tests call these through
+ * `window.deviceControls`, so arguments and results must be serializable.
+ */
+export interface DeviceControls extends SystemControls {
+  setOnline: (isOnline: boolean) => void;
+  setAppStatus: (status: AppStatus) => void;
+  getPermission: (name: PermissionName) => PermissionStatus;
+  /** Leaves the app, changes the permission in the system settings, and returns. */
+  setPermission: (name: PermissionName, status: PermissionStatus) => void;
+  advanceTime: (durationMs: number) => void;
+  /** Shows any screen in another theme without leaving it. */
+  setTheme: (theme: Settings['theme']) => Promise<void>;
+  /** The next page load is a first launch. */
+  uninstallApp: () => Promise<void>;
+}
+
+declare global {
+  interface Window {
+    deviceControls?: DeviceControls;
+  }
+}
+
+export function createDeviceControls(
+  options: DeviceOptions,
+  adapters: PreviewAdapters,
+  lifecycle: Lifecycle,
+): DeviceControls {
+  return {
+    ...createSystemControls(adapters),
+    setOnline,
+    setAppStatus: (status) => adapters.appState.setStatus(status),
+    getPermission: (name) => adapters.permissions.getStatus(name),
+    setPermission(name, status) {
+      const appStatus = adapters.appState.getStatus();
+      adapters.appState.setStatus('background');
+      adapters.permissions.setStatus(name, status);
+      adapters.appState.setStatus(appStatus);
+    },
+    advanceTime: (durationMs) => adapters.clock.advanceTime(durationMs),
+    setTheme: (theme) => lifecycle.settings.updateSettings({ theme }),
+    async uninstallApp() {
+      await lifecycle.dispose();
+      await deleteAppStorage(options, adapters);
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import type { DeviceControls } from '../device-controls';
+import { AssistantControl } from './AssistantControl';
+import { Checkbox } from './Checkbox';
+import { NotificationControl } from './NotificationControl';
+import { PermissionControl } from './PermissionControl';
+
+interface DevicePanelProps {
+  controls: DeviceControls;
+  onRestart: () => void;
+}
+
+export function DevicePanel({ controls, onRestart }: DevicePanelProps): ReactElement {
+  return (
+    <>
+      <div className="row">
+        <Checkbox label="Online" defaultChecked onChange={controls.setOnline} />
+        <Checkbox
+          label="In foreground"
+          defaultChecked
+          onChange={(isActive) => controls.setAppStatus(isActive ? 'active' : 'background')}
+        />
+      </div>
+      <div className="row">
+        <button onClick={onRestart}>Restart</button>
+        <button onClick={() => void controls.uninstallApp().then(onRestart)}>Reinstall</button>
+        <button onClick={() => void controls.setTheme('dark')}>Dark</button>
+        <button onClick={() => void controls.setTheme('light')}>Light</button>
+      </div>
+      <PermissionControl controls={controls} />
+      <NotificationControl controls={controls} />
+      <AssistantControl controls={controls} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { noblePrimitives } from '@alcove/crypto/dev/noble-primitives';
+import { createKeyValueStorage } from '../../src/native/key-value-storage';
+import { createKeystore } from '../../src/native/keystore';
+import type { PlatformAdapters } from '../../src/platform/platform-adapters';
+import { FakeAppState } from '../fakes/fake-app-state';
+import { FakeAsyncStorage } from '../fakes/fake-async-storage';
+import { FakeDeviceInfo } from '../fakes/fake-device-info';
+import { FakeKeychain } from '../fakes/fake-keychain';
+import { createFakeSystemAdapters, type FakeSystemAdapters } from '../fakes/fake-system-adapters';
+import { createBrowserFileSystem, SYSTEM_DIRECTORIES } from './browser-file-system';
+import { BrowserPermissions } from './browser-permissions';
+import { createBrowserSqlite } from './browser-sqlite';
+import { createBrowserStorage } from './browser-storage';
+import type { DeviceOptions } from './device-options';
+import { PreviewClock } from './preview-clock';
+
+export interface PreviewAdapters
+  extends Omit<PlatformAdapters, keyof FakeSystemAdapters>, FakeSystemAdapters {
+  readonly clock: PreviewClock;
+  readonly appState: FakeAppState;
+  readonly permissions: BrowserPermissions;
+}
+
+export function createPreviewAdapters(options: DeviceOptions): PreviewAdapters {
+  const { name, operatingSystem, serverUrl } = options;
+  const clock = new PreviewClock();
+  const fileSystem = createBrowserFileSystem(`${name}/files`);
+  const keychain = new FakeKeychain(operatingSystem, createBrowserStorage(`${name}/keychain/`));
+  const asyncStorage = new FakeAsyncStorage(createBrowserStorage(`${name}/async-storage/`));
+  const permissions = new BrowserPermissions(createBrowserStorage(`${name}/permissions/`));
+
+  return {
+    serverUrl,
+    clock,
+    crypto: noblePrimitives,
+    keystore: createKeystore(keychain),
+    fileSystem,
+    sqlite: createBrowserSqlite(noblePrimitives, fileSystem),
+    keyValueStorage: createKeyValueStorage(asyncStorage),
+    appState: new FakeAppState(),
+    deviceInfo: new FakeDeviceInfo(operatingSystem),
+    clipboard: { copyText: (text) => void navigator.clipboard.writeText(text) },
+    permissions,
+    ...createFakeSystemAdapters(),
+  };
+}
+
+/** Deletes what an uninstall deletes. iOS keeps keychain items. */
+export async function deleteAppStorage(
+  { name, operatingSystem }: DeviceOptions,
+  adapters: PlatformAdapters,
+): Promise<void> {
+  await Promise.all(SYSTEM_DIRECTORIES.map(adapters.fileSystem.deletePath));
+  const storage = createBrowserStorage(`${name}/`);
+  for (const key of storage.keys()) {
+    if (operatingSystem === 'android' || !key.startsWith('keychain/')) storage.delete(key);
+  }
+}
