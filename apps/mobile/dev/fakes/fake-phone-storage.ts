@@ -1,7 +1,18 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { OperatingSystem } from '../../src/platform/device-info';
+
+/** The contents of every file under `directory`, by relative path, sorted. */
+export function readDirectoryFiles(directory: string): Map<string, Buffer> {
+  const files = new Map<string, Buffer>();
+  for (const name of fs.readdirSync(directory, { recursive: true, encoding: 'utf8' }).sort()) {
+    const filePath = path.join(directory, name);
+    if (fs.statSync(filePath).isFile()) files.set(name, fs.readFileSync(filePath));
+  }
+  return files;
+}
 
 /** What a phone keeps between launches: real files, keychain items and AsyncStorage items. */
 export class FakePhoneStorage {
@@ -19,14 +30,19 @@ export class FakePhoneStorage {
     this.createSystemDirectories();
   }
 
-  /** The contents of every file, by its path relative to `rootDirectory`. */
   readFiles(): Map<string, Buffer> {
-    const files = new Map<string, Buffer>();
-    for (const name of fs.readdirSync(this.rootDirectory, { recursive: true, encoding: 'utf8' })) {
-      const filePath = path.join(this.rootDirectory, name);
-      if (fs.statSync(filePath).isFile()) files.set(name, fs.readFileSync(filePath));
+    return readDirectoryFiles(this.rootDirectory);
+  }
+
+  /** Every item, and the hash of every file, by location. */
+  takeSnapshot(): Record<string, string> {
+    const snapshot: Record<string, string> = {};
+    for (const [name, contents] of this.readFiles()) {
+      snapshot[`file ${name}`] = createHash('sha256').update(contents).digest('hex');
     }
-    return files;
+    for (const [key, value] of this.keychainItems) snapshot[`keychain ${key}`] = value;
+    for (const [key, value] of this.asyncStorageItems) snapshot[`asyncStorage ${key}`] = value;
+    return snapshot;
   }
 
   /** Adds every file and item of `source`, including those that no backup would hold. */

@@ -25,6 +25,10 @@ export class FaultInjector {
     this.faultsByIndex.set(this.operations.length + offset, fault);
   }
 
+  hasPendingFault(): boolean {
+    return this.faultsByIndex.size > 0;
+  }
+
   /** Fails every operation that matches `pattern`, until `clearFaults`. */
   failOperations(pattern: RegExp, error = new Error('injected I/O error')): void {
     this.errorsByPattern.set(pattern, error);
@@ -57,9 +61,10 @@ export class FaultInjector {
       this.pause = null;
       await new Promise<void>(onPause);
     }
-    const fault = this.faultsByIndex.get(this.operations.length);
-    if (fault === 'crashBefore') this.crashProcess();
     if (this.hasCrashed) return suspendForever();
+    const fault = this.faultsByIndex.get(this.operations.length);
+    this.faultsByIndex.delete(this.operations.length);
+    if (fault === 'crashBefore') return this.crashAndSuspend();
 
     this.operations.push(name);
     if (fault === 'error') throw new Error('injected I/O error');
@@ -67,7 +72,10 @@ export class FaultInjector {
       if (pattern.test(name)) throw error;
     }
     const result = operation();
-    if (fault !== 'crashAfter') return result;
+    return fault === 'crashAfter' ? this.crashAndSuspend() : result;
+  }
+
+  private crashAndSuspend(): Promise<never> {
     this.crashProcess();
     return suspendForever();
   }

@@ -34,7 +34,8 @@ export function createFileSystem(library: FileSystemLibrary): FileSystem {
   async function hasPath(path: string): Promise<boolean> {
     if (await library.exists(path)) return true;
     const { directory, name } = splitPath(path);
-    return directory !== '' && (await listDirectory(directory)).includes(name);
+    if (directory === '') throw new Error('no ancestor of path is accessible');
+    return (await listDirectory(directory)).includes(name);
   }
 
   async function listDirectory(path: string): Promise<string[]> {
@@ -70,7 +71,7 @@ export function createFileSystem(library: FileSystemLibrary): FileSystem {
 
     async moveFile(sourcePath, destinationPath) {
       // iOS refuses to replace a file.
-      await deletePath(destinationPath);
+      if (await library.exists(sourcePath)) await deletePath(destinationPath);
       await library.moveFile(sourcePath, destinationPath);
     },
 

@@ -16,6 +16,14 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 const DEFAULT_SETTINGS = settingsSchema.parse({});
 
+function parseSettings(json: string | null): Settings {
+  try {
+    return settingsSchema.parse(JSON.parse(json ?? '{}'));
+  } catch {
+    return DEFAULT_SETTINGS;
+  }
+}
+
 export interface SettingsService {
   readonly store: StoreApi<Settings>;
   loadSettings: () => Promise<void>;
@@ -34,8 +42,7 @@ export function createSettingsService(storage: KeyValueStorage): SettingsService
 
     loadSettings: () =>
       mutex.runExclusive(async () => {
-        const json = await storage.readValue(STORAGE_KEY);
-        store.setState(settingsSchema.parse(JSON.parse(json ?? '{}')));
+        store.setState(parseSettings(await storage.readValue(STORAGE_KEY)));
       }),
 
     updateSettings: (changes) =>
