@@ -6,5 +6,6 @@ export default defineConfig({
     include: ['{src,dev,integration,scripts}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { interval: 5, timeout: 20_000 } },
   },
 });

@@ -1,0 +1,85 @@
+import { startTestServer, type TestServer } from '@alcove/api/testing';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { addMutualContacts } from './messages';
+import { getTestPhoneNumber } from './phone-numbers';
+import { TestClient, type TestClientOptions } from './test-client';
+
+export type { TestClient };
+export { addMutualContacts, deliverText, listMessages, listTexts, waitForText } from './messages';
+export { waitUntil } from './wait-until';
+
+export interface Harness {
+  getServer: () => TestServer;
+  /** A phone with the app installed and not yet launched. */
+  installTestClient: (options?: Partial<TestClientOptions>) => TestClient;
+  /** A signed-up, connected phone. Pass another client's `phoneE164` for a second device. */
+  createTestClient: (options?: Partial<TestClientOptions>) => Promise<TestClient>;
+  /** Two signed-up phones that have each other as a contact, and no session yet. */
+  createContactPair: (options?: Partial<TestClientOptions>) => Promise<[TestClient, TestClient]>;
+  listTestClients: () => readonly TestClient[];
+  /** Advances the clocks of the server and of every client. */
+  advanceTime: (durationMs: number) => Promise<void>;
+}
+
+/**
+ * Call once at the top of a test file, which then has its own server and database. A client is
+ * disposed after its test, or after the file if `beforeAll` created it.
+ */
+export function setUpHarness(serverOptions?: Parameters<typeof startTestServer>[0]): Harness {
+  const clients: TestClient[] = [];
+  let server: TestServer | undefined;
+  let phoneNumberCount = 0;
+
+  function getServer(): TestServer {
+    if (!server) throw new Error('the test server starts in beforeAll');
+    return server;
+  }
+
+  async function disposeClients(startIndex: number): Promise<void> {
+    await Promise.all(clients.splice(startIndex).map((client) => client.dispose()));
+  }
+
+  function installTestClient(options: Partial<TestClientOptions> = {}): TestClient {
+    const phoneE164 = options.phoneE164 ?? getTestPhoneNumber(phoneNumberCount++);
+    const client = new TestClient(getServer(), { ...options, phoneE164 });
+    clients.push(client);
+    return client;
+  }
+
+  async function createTestClient(options?: Partial<TestClientOptions>): Promise<TestClient> {
+    const client = installTestClient(options);
+    await client.launchApp();
+    await client.signUp();
+    return client;
+  }
+
+  beforeAll(async () => {
+    server = await startTestServer(serverOptions);
+  });
+  beforeEach(() => {
+    const sharedClientCount = clients.length;
+    return () => disposeClients(sharedClientCount);
+  });
+  afterAll(async () => {
+    await disposeClients(0);
+    await server?.dispose();
+  });
+
+  return {
+    getServer,
+    installTestClient,
+    createTestClient,
+    listTestClients: () => clients,
+
+    async createContactPair(options) {
+      const pair = await Promise.all([createTestClient(options), createTestClient(options)]);
+      await addMutualContacts(...pair);
+      return pair;
+    },
+
+    async advanceTime(durationMs) {
+      await getServer().clock.advanceTime(durationMs);
+      for (const client of clients) client.clock.advanceTime(durationMs);
+    },
+  };
+}
