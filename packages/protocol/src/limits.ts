@@ -59,12 +59,14 @@ export const MAX_FILE_SIZE_BYTES = 100 * MIB;
 export const MAX_BLOB_SIZE_BYTES = MAX_FILE_SIZE_BYTES + 4 * KIB;
 export const MAX_AVATAR_BLOB_SIZE_BYTES = 5 * MIB;
 export const BLOB_TTL_MS = 30 * DAY_MS;
+export const UPLOAD_TIMEOUT_MS = 2 * HOUR_MS;
 export const DEFAULT_FILE_QUOTA_BYTES = 10 * GIB;
 /** A smaller blob counts as this size, so the quota also bounds the number of files. */
 export const MIN_BLOB_QUOTA_COST_BYTES = 64 * KIB;
 
 // Connections
 export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
+export const TURN_CREDENTIAL_TTL_MS = 4 * HOUR_MS;
 export const MAX_REQUEST_BODY_BYTES = 512 * KIB;
 export const MAX_SOCKET_FRAME_BYTES = 512 * KIB;
 
@@ -86,6 +88,10 @@ export const RELAY_LIMITS = {
   envelopesPerDevice: { points: 5000, windowMs: 10 * SECOND_MS },
   presenceAccountsPerDevice: { points: 200_000, windowMs: MINUTE_MS },
   maxSocketsPerInstance: 20_000,
+  /** Received from one socket and not yet committed. */
+  maxUncommittedBytesPerSocket: 8 * MIB,
+  /** Waiting to be written to one socket. Past this the relay closes it. */
+  maxUnsentBytesPerSocket: 4 * MIB,
   /** What one account may have queued for one device. */
   senderQueueShare: { envelopeCount: 10_000, sizeBytes: 128 * MIB },
   /** A queue this large accepts only senders that are within `senderQueueReserve`. */
