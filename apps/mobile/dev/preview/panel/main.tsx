@@ -1,0 +1,5 @@
+import { readDeviceOptions } from '../device-options';
+import { createPageRoot } from '../page-root';
+import { Preview } from './Preview';
+
+createPageRoot().render(<Preview serverUrl={readDeviceOptions().serverUrl} />);
