@@ -9,7 +9,7 @@ export type VerifyCodeResult =
   | { status: 'signedIn' }
   | { status: 'wrongCode'; attemptsLeft: number }
   | { status: 'codeExpired' }
-  // An interrupted sign-up registered these keys, which were then removed or have another number.
+  // An interrupted sign-up registered these keys, and another device then removed them.
   | { status: 'deviceRejected' }
   | AuthFailure;
 
@@ -26,7 +26,7 @@ export function toVerifyFailure(error: unknown, now: number): VerifyCodeResult {
     const { code, attemptsLeft = 0 } = error;
     if (code === 'wrongCode') return { status: 'wrongCode', attemptsLeft };
     if (code === 'codeExpired') return { status: 'codeExpired' };
-    if (code === 'deviceRemoved' || code === 'conflict') return { status: 'deviceRejected' };
+    if (code === 'deviceRemoved') return { status: 'deviceRejected' };
   }
   return toAuthFailure(error, now);
 }
