@@ -5,6 +5,12 @@ import { createKeyValueStorage } from '../../src/native/key-value-storage';
 import { createKeystore } from '../../src/native/keystore';
 import { createSqlite } from '../../src/native/sqlite';
 import type { PlatformAdapters } from '../../src/platform/platform-adapters';
+import { DIRECT_CONNECTION_POLICY } from '../direct-connection-policy';
+import {
+  createFakeCallMedia,
+  type FakeCallMedia,
+  FakeCallVideoView,
+} from './calls/fake-call-media';
 import { FakeAppState } from './fake-app-state';
 import { FakeAsyncStorage } from './fake-async-storage';
 import { FakeClipboard } from './fake-clipboard';
@@ -27,6 +33,7 @@ export interface FakeAdapters
   readonly deviceInfo: FakeDeviceInfo;
   readonly clipboard: FakeClipboard;
   readonly permissions: FakePermissions;
+  readonly callMedia: FakeCallMedia;
 }
 
 export interface FakeAdapterOptions {
@@ -55,6 +62,9 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     deviceInfo: new FakeDeviceInfo(storage.operatingSystem),
     clipboard: new FakeClipboard(),
     permissions: new FakePermissions(),
+    callMedia: createFakeCallMedia(),
+    CallVideoView: FakeCallVideoView,
+    connectionPolicy: DIRECT_CONNECTION_POLICY,
     ...createFakeSystemAdapters(),
   };
 }

@@ -2,6 +2,7 @@ import { noblePrimitives } from '@alcove/crypto/dev/noble-primitives';
 import { createKeyValueStorage } from '../../src/native/key-value-storage';
 import { createKeystore } from '../../src/native/keystore';
 import type { PlatformAdapters } from '../../src/platform/platform-adapters';
+import { DIRECT_CONNECTION_POLICY } from '../direct-connection-policy';
 import { FakeAppState } from '../fakes/fake-app-state';
 import { FakeAsyncStorage } from '../fakes/fake-async-storage';
 import { FakeDeviceInfo } from '../fakes/fake-device-info';
@@ -11,6 +12,7 @@ import { createBrowserFileSystem, SYSTEM_DIRECTORIES } from './browser-file-syst
 import { BrowserPermissions } from './browser-permissions';
 import { createBrowserSqlite } from './browser-sqlite';
 import { createBrowserStorage } from './browser-storage';
+import { createBrowserCallAdapters } from './calls/browser-call-adapters';
 import type { DeviceOptions } from './device-options';
 import { PreviewClock } from './preview-clock';
 
@@ -41,6 +43,8 @@ export function createPreviewAdapters(options: DeviceOptions): PreviewAdapters {
     deviceInfo: new FakeDeviceInfo(operatingSystem),
     clipboard: { copyText: (text) => void navigator.clipboard.writeText(text) },
     permissions,
+    connectionPolicy: DIRECT_CONNECTION_POLICY,
+    ...createBrowserCallAdapters(),
     ...createFakeSystemAdapters(),
   };
 }

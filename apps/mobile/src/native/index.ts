@@ -4,17 +4,22 @@ import { isSQLCipher, openAsync } from '@op-engineering/op-sqlite';
 // The default instance is excluded from iOS backups; one from `createAsyncStorage` is not.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
-import { AppState, Platform } from 'react-native';
+import * as WebRtc from '@stream-io/react-native-webrtc';
+import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import { Config } from 'react-native-config';
 import { getModel } from 'react-native-device-info';
+import InCallManager from 'react-native-incall-manager';
 import * as Keychain from 'react-native-keychain';
 import { getCountry } from 'react-native-localize';
 import * as NotifyKit from 'react-native-notify-kit';
 import RNPermissions from 'react-native-permissions';
 import QuickCrypto from 'react-native-quick-crypto';
+import { RELEASE_CONNECTION_POLICY } from '../platform/connection-policy';
 import type { PlatformAdapters } from '../platform/platform-adapters';
 import { createAppState } from './app-state';
 import { createAssistantShortcuts } from './assistant-shortcuts';
+import { createCallVideoView } from './calls/call-video-view';
+import { createPhoneCallMedia } from './calls/phone-call-media';
 import { createClipboard } from './clipboard';
 import { systemClock } from './clock';
 import { createDeviceInfo } from './device-info';
@@ -28,7 +33,9 @@ import { createPermissions } from './permissions';
 import { parseServerUrl } from './server-url';
 import { createSocketPushService } from './socket-push-service';
 import NativeAssistantShortcuts from './specs/NativeAssistantShortcuts';
+import NativeFrameEncryption from './specs/NativeFrameEncryption';
 import NativeLockScreen from './specs/NativeLockScreen';
+import NativeRemoteAudioSink from './specs/NativeRemoteAudioSink';
 import { createSqlite } from './sqlite';
 
 export function createNativeAdapters(
@@ -61,6 +68,16 @@ export function createNativeAdapters(
     push: createSocketPushService(foregroundService),
     localNotifications: createNotifications(NotifyKit, operatingSystem),
     lockScreen: createLockScreen(NativeLockScreen),
+    callMedia: createPhoneCallMedia({
+      webRtc: WebRtc,
+      frameEncryption: NativeFrameEncryption,
+      remoteAudioSink: NativeRemoteAudioSink,
+      inCallManager: InCallManager,
+      deviceEvents: DeviceEventEmitter,
+      platform: Platform,
+    }),
+    CallVideoView: createCallVideoView(WebRtc.RTCView),
+    connectionPolicy: RELEASE_CONNECTION_POLICY,
     assistantShortcuts: createAssistantShortcuts(NativeAssistantShortcuts),
   };
 }

@@ -1,8 +1,10 @@
 import type { CryptoPrimitives } from '@alcove/crypto';
 import type { AppState } from './app-state';
 import type { AssistantShortcuts } from './assistant-shortcuts';
+import type { CallMedia, CallVideoView } from './call-media';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
+import type { ConnectionPolicy } from './connection-policy';
 import type { DeviceInfo } from './device-info';
 import type { FileSystem } from './file-system';
 import type { ForegroundService } from './foreground-service';
@@ -31,5 +33,8 @@ export interface PlatformAdapters {
   readonly push: PushService;
   readonly localNotifications: Notifications;
   readonly lockScreen: LockScreen;
+  readonly callMedia: CallMedia;
+  readonly CallVideoView: CallVideoView;
+  readonly connectionPolicy: ConnectionPolicy;
   readonly assistantShortcuts: AssistantShortcuts;
 }
