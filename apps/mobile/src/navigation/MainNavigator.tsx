@@ -6,6 +6,7 @@ import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { BlockedContactsScreen } from '../screens/settings/BlockedContactsScreen';
 import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
 import { KeysScreen } from '../screens/settings/KeysScreen';
+import { ShortcutsScreen } from '../screens/shortcuts/ShortcutsScreen';
 import type { MainParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -25,6 +26,7 @@ export function MainNavigator(): ReactElement {
         <Stack.Screen name="Keys" component={KeysScreen} />
         <Stack.Screen name="BlockedContacts" component={BlockedContactsScreen} />
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+        <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

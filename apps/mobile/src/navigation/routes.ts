@@ -25,6 +25,7 @@ export type MainParamList = {
   Keys: undefined;
   BlockedContacts: undefined;
   Diagnostics: undefined;
+  Shortcuts: undefined;
 };
 
 export type SignUpScreenProps<Route extends keyof SignUpParamList> = NativeStackScreenProps<

@@ -11,6 +11,7 @@ import { AccountNotice } from '../status/AccountNotice';
 import { BackgroundDeliveryNotice } from '../status/BackgroundDeliveryNotice';
 import { StatusBanners } from '../status/StatusBanners';
 import { DeleteAccountConfirmation } from './DeleteAccountConfirmation';
+import { NotificationsRow } from './NotificationsRow';
 import { ProfileRow } from './ProfileRow';
 import { SignOutConfirmation } from './SignOutConfirmation';
 import { ThemeRow } from './ThemeRow';
@@ -40,6 +41,12 @@ export function SettingsScreen(): ReactElement {
 
       <SectionLabel>Preferences</SectionLabel>
       <ThemeRow />
+      <NotificationsRow />
+      <SettingsRow
+        title="Shortcuts"
+        subtitle="Call or share your location by voice"
+        onPress={() => navigation.navigate('Shortcuts')}
+      />
 
       <SectionLabel>Account</SectionLabel>
       <SettingsRow title="Sign out" onPress={() => setConfirmation('signOut')} />
