@@ -73,7 +73,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
   const fanOut = createFanOut(dependencies.localDevice, progress.emitEvent);
   let nextDeadline: number | undefined;
   const deadlineJob = createBackgroundJob({
-    name: 'Applying outbox deadlines',
+    name: 'outbox.applyDeadlines',
     clock,
     diagnostics,
     run: () =>
@@ -103,18 +103,16 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     const plaintext = encodePlaintext({ id, payload });
 
     if (outgoing.id) await cancelPayload(transaction, outgoing.id);
-    await transaction
-      .insert(outboxPayloads)
-      .values({
-        id,
-        type,
-        ...route,
-        fallbackAt,
-        expiresAt,
-        messageSequence,
-        isVerificationStep,
-        plaintext,
-      });
+    await transaction.insert(outboxPayloads).values({
+      id,
+      type,
+      ...route,
+      fallbackAt,
+      expiresAt,
+      messageSequence,
+      isVerificationStep,
+      plaintext,
+    });
     await fanOut.addRecipients(transaction, { id, type }, to);
 
     transaction.afterCommit(reportEntriesReady);

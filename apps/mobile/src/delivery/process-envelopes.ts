@@ -72,7 +72,7 @@ async function processEnvelope(
   const decrypted = await sessions.decryptEnvelope(transaction, sender, envelope);
   const isBlocked = await handlers.isAccountBlocked(transaction, accountId);
   if (!decrypted) {
-    diagnostics.recordEvent('Could not decrypt an envelope');
+    diagnostics.recordEvent('envelope.undecryptable');
     if (!isBlocked) await recoverSession(transaction, context, sender, envelope);
     return undefined;
   }
@@ -98,7 +98,7 @@ async function processEnvelope(
   } catch (error) {
     if (isStorageFailure(error)) throw error;
     // The same payload would fail again, and block every envelope behind it.
-    diagnostics.recordError(`Handling ${payload.kind}`, error);
+    diagnostics.recordError(`payload.${payload.kind}`, error);
     return undefined;
   }
   const needsReceipt = envelope.type === 'message' && payload.kind !== 'receipt';

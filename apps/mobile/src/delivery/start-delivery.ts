@@ -12,7 +12,7 @@ export function startDelivery(
 ): { dispose: () => void } {
   const { clock, database, diagnostics } = dependencies;
   const expiryJob = createBackgroundJob({
-    name: 'Deleting expired nonces',
+    name: 'delivery.deleteExpiredIds',
     clock,
     diagnostics,
     async run() {

@@ -69,7 +69,7 @@ export function createDeviceDirectory(dependencies: Dependencies): DeviceDirecto
   /** The hash announced for each account since its latest fetch began. */
   const announcedHashes = new Map<string, string>();
   const refreshJob = createBackgroundJob({
-    name: 'Fetching device lists',
+    name: 'devices.fetchLists',
     clock,
     diagnostics,
     run: refreshOutdatedLists,

@@ -28,7 +28,7 @@ export function createPresenceSubscription(dependencies: Dependencies): Presence
   const { clock, connection, database, devices, diagnostics } = dependencies;
   const store = createStore(() => ({ isSynchronized: false }));
   const subscribeJob = createBackgroundJob({
-    name: 'Subscribing to device lists',
+    name: 'devices.subscribe',
     clock,
     diagnostics,
     run: subscribeToAccounts,

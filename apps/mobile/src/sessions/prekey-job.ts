@@ -75,7 +75,7 @@ export function createPrekeyJob(dependencies: PrekeyDependencies): BackgroundJob
   }
 
   return createBackgroundJob({
-    name: 'Publishing prekeys',
+    name: 'prekeys.publish',
     clock,
     diagnostics,
     run: maintainPrekeys,

@@ -57,7 +57,7 @@ export function createSessionService(dependencies: Dependencies): SessionService
   const activeChatKeys = new Map<string, ChatKey>();
   const prekeyJob = createPrekeyJob(dependencies);
   const expiryJob = createBackgroundJob({
-    name: 'Deleting expired keys',
+    name: 'sessions.deleteExpiredKeys',
     clock,
     diagnostics,
     run: () => database.runTransaction(deleteExpiredKeys),

@@ -44,7 +44,7 @@ interface Dependencies extends MatchDependencies {
 export function createContactService(dependencies: Dependencies): ContactService {
   const { clock, database, devices, diagnostics, localDevice } = dependencies;
   const confirmationJob = createBackgroundJob({
-    name: 'Confirming phone numbers',
+    name: 'contacts.confirmNumbers',
     clock,
     diagnostics,
     run: () => confirmClaimedNumbers(dependencies),
