@@ -22,7 +22,7 @@ import {
 import { deriveKey, hashLabelled } from '../primitives/labelled';
 import { runInSecretScope } from '../primitives/secret-scope';
 import type { Chain } from './chain';
-import { encodeHandshake, type Handshake } from './header';
+import { listHandshakeFields, type Handshake } from './header';
 import { decodePrivatePrekey, hashPrekey, verifyPrekey, type PrekeyBundle } from './prekeys';
 import type { Session } from './session';
 
@@ -180,7 +180,7 @@ function deriveHandshakeKeys(
     ...listPartyFields(primitives, transcript.responder),
     transcript.signedPrekeyHash,
     transcript.oneTimePrekeyHash ?? NO_BYTES,
-    encodeHandshake(transcript.handshake),
+    ...listHandshakeFields(transcript.handshake),
   ]);
   const secrets = [dh1, dh2, dh3, dh4 ?? NO_BYTES, pqPrekeySecret, pqIdentitySecret];
   const chainKey = deriveKey(primitives, { label: 'handshake/chain-key', secrets, salt });

@@ -59,9 +59,9 @@ export function encodeHeader(header: EnvelopeHeader): Uint8Array {
     encodeUint32(header.index),
     encodeUint32(header.previousChainLength),
     encodeUint32(header.acknowledgedEpoch),
-    encodeOptional(header.step, encodeStep),
-    encodeOptional(header.handshake, encodeHandshake),
-    encodeOptional(header.chatKeyId, encodeId),
+    ...listOptionalFields(header.step, listStepFields),
+    ...listOptionalFields(header.handshake, listHandshakeFields),
+    ...listOptionalFields(header.chatKeyId, (id) => [encodeId(id)]),
   );
 }
 
@@ -89,8 +89,8 @@ export function parseHeader(ciphertext: Uint8Array): EnvelopeHeader & { byteLeng
   };
 }
 
-export function encodeStep(step: RatchetStep): Uint8Array {
-  return concatBytes(encodePublicKey(step.ratchetPublicKey), step.pqCiphertext);
+export function listStepFields(step: RatchetStep): Uint8Array[] {
+  return [...listPublicKeyFields(step.ratchetPublicKey), step.pqCiphertext];
 }
 
 function readStep(reader: ByteReader): RatchetStep {
@@ -100,16 +100,16 @@ function readStep(reader: ByteReader): RatchetStep {
   };
 }
 
-export function encodeHandshake(handshake: Handshake): Uint8Array {
-  return concatBytes(
+export function listHandshakeFields(handshake: Handshake): Uint8Array[] {
+  return [
     encodeId(handshake.accountId),
     encodeUint32(handshake.signedPrekeyId),
-    encodeOptional(handshake.oneTimePrekeyId, encodeUint32),
+    ...listOptionalFields(handshake.oneTimePrekeyId, (id) => [encodeUint32(id)]),
     handshake.ephemeralPublicKey,
     handshake.prekeyCiphertext,
     handshake.identityCiphertext,
-    encodePublicKey(handshake.ratchetPublicKey),
-  );
+    ...listPublicKeyFields(handshake.ratchetPublicKey),
+  ];
 }
 
 function readHandshake(reader: ByteReader): Handshake {
@@ -124,8 +124,8 @@ function readHandshake(reader: ByteReader): Handshake {
   };
 }
 
-function encodePublicKey(publicKey: HybridPublicKey): Uint8Array {
-  return concatBytes(publicKey.agreementPublicKey, publicKey.pqPublicKey);
+function listPublicKeyFields(publicKey: HybridPublicKey): Uint8Array[] {
+  return [publicKey.agreementPublicKey, publicKey.pqPublicKey];
 }
 
 function readPublicKey(reader: ByteReader): HybridPublicKey {
@@ -141,12 +141,11 @@ function encodeId(id: string): Uint8Array {
   return bytes;
 }
 
-function encodeOptional<Value>(
+function listOptionalFields<Value>(
   value: Value | null,
-  encodeValue: (value: Value) => Uint8Array,
-): Uint8Array {
-  if (value === null) return Uint8Array.of(ABSENT);
-  return concatBytes(Uint8Array.of(PRESENT), encodeValue(value));
+  listFields: (value: Value) => Uint8Array[],
+): Uint8Array[] {
+  return value === null ? [Uint8Array.of(ABSENT)] : [Uint8Array.of(PRESENT), ...listFields(value)];
 }
 
 function readPresence(reader: ByteReader): boolean {

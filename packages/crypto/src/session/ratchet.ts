@@ -12,7 +12,7 @@ import {
 import { deriveKey, hashLabelled } from '../primitives/labelled';
 import { runInSecretScope } from '../primitives/secret-scope';
 import { advanceChain, deriveMessageKey, type Chain } from './chain';
-import { encodeStep, type EnvelopeHeader, type RatchetStep } from './header';
+import { listStepFields, type EnvelopeHeader, type RatchetStep } from './header';
 import { MAX_SKIPPED_MESSAGES, STEP_INTERVAL_MS, STEP_MESSAGE_COUNT } from './limits';
 import type { Session } from './session';
 import { skipMessages, takeSkippedKey, type SkippedRanges } from './skipped-keys';
@@ -169,7 +169,7 @@ function advanceRoot(
   const derivation = {
     secrets: [input.agreementSecret, input.pqSecret],
     salt: session.rootKey,
-    context: [epoch, hashLabelled(primitives, 'ratchet/step', [encodeStep(input.step)])],
+    context: [epoch, hashLabelled(primitives, 'ratchet/step', listStepFields(input.step))],
   };
   const rootKey = deriveKey(primitives, { label: 'ratchet/root-key', ...derivation });
   const chainKey = deriveKey(primitives, { label: 'ratchet/chain-key', ...derivation });

@@ -6,6 +6,8 @@ import { z } from 'zod';
 import type { Session } from './session';
 
 const FORMAT_VERSION = 1;
+/** Holds a session without skipped keys. Growing the buffer would copy it and leave keys behind. */
+const INITIAL_BUFFER_BYTES = 10 * 1024;
 
 const bytes = z.custom<Uint8Array>((value) => value instanceof Uint8Array);
 const publicKey = z.object({ agreementPublicKey: bytes, pqPublicKey: bytes });
@@ -56,7 +58,7 @@ const storedSessionSchema = z.tuple([z.literal(FORMAT_VERSION), sessionSchema]);
 
 /** The result holds secret keys in plaintext. Store it only in the encrypted database. */
 export function serializeSession(session: Session): Uint8Array {
-  return encode([FORMAT_VERSION, session]);
+  return encode([FORMAT_VERSION, session], { initialBufferSize: INITIAL_BUFFER_BYTES });
 }
 
 export function deserializeSession(serialized: Uint8Array): Session {
