@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { transformAsync } from '@babel/core';
+import { extname, join } from 'node:path';
+import { transformAsync, type ParserOptions } from '@babel/core';
 import workletsPackage from 'react-native-worklets/package.json' with { type: 'json' };
 import type { Plugin } from 'vite';
 
@@ -11,6 +11,11 @@ const WORKLET_MODULE_PATHS = [
   /\/(@gorhom\/bottom-sheet|react-native-(reanimated|gesture-handler|keyboard-controller))\/.+\.js$/,
 ];
 const WORKLET_USAGE = /['"]worklet['"]|from ['"]react-native-(reanimated|gesture-handler)['"]/;
+const PARSER_PLUGINS_BY_EXTENSION: Record<string, ParserOptions['plugins']> = {
+  '.js': ['jsx'],
+  '.ts': ['typescript'],
+  '.tsx': ['typescript', 'jsx'],
+};
 
 /**
  * Runs the worklets Babel plugin, as Metro does. Without it, animations fail silently. Babel takes
@@ -43,7 +48,7 @@ async function compileWorklets(source: string, filename: string): Promise<string
     babelrc: false,
     configFile: false,
     retainLines: true,
-    parserOpts: { plugins: ['jsx'] },
+    parserOpts: { plugins: PARSER_PLUGINS_BY_EXTENSION[extname(filename)] },
     plugins: [
       ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
     ],
