@@ -40,6 +40,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline input on a phone starts with one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* Desktop browsers have no safe area. The app measures the element that asks for one. */
 [style*='env(safe-area-inset-top)'] {
   padding: 47px 0 34px !important;
