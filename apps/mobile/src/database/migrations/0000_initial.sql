@@ -188,3 +188,10 @@ CREATE TABLE `shortcut_contacts` (
 	`account_id` text PRIMARY KEY NOT NULL,
 	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
 );
+--> statement-breakpoint
+CREATE TABLE `voice_profiles` (
+	`account_id` text PRIMARY KEY NOT NULL,
+	`model_id` text NOT NULL,
+	`embedding` blob NOT NULL,
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
