@@ -31,6 +31,8 @@ function executeStatement(
 export class FakeOpSqlite implements SqliteLibrary {
   /** False imitates a build without SQLCipher, which ignores the key. */
   hasSqlCipher = true;
+  /** Only a power cut loses a commit that was not flushed, so tests skip the wait for the disk. */
+  isFlushingEnabled = false;
 
   constructor(private readonly faults = new FaultInjector()) {}
 
@@ -44,9 +46,16 @@ export class FakeOpSqlite implements SqliteLibrary {
     );
     return {
       executeRaw: (sql, parameters) =>
-        this.faults.runOperation(`sqlite.execute ${sql}`, () => ({
-          rawRows: executeStatement(database, sql, parameters),
-        })),
+        this.faults.runOperation(`sqlite.execute ${sql}`, () => {
+          const isFlushSkipped = !this.isFlushingEnabled && sql.startsWith('PRAGMA synchronous =');
+          return {
+            rawRows: executeStatement(
+              database,
+              isFlushSkipped ? 'PRAGMA synchronous = OFF' : sql,
+              parameters,
+            ),
+          };
+        }),
       closeAsync: () =>
         this.faults.runOperation('sqlite.close', () => {
           database.close();

@@ -12,13 +12,7 @@ import {
   listForeignKeys,
   type ForeignKey,
 } from './table-dependencies';
-import {
-  createQueryBuilder,
-  createTransaction,
-  runAtomically,
-  type Reader,
-  type Transaction,
-} from './transaction';
+import { createTransaction, runAtomically, type Reader, type Transaction } from './transaction';
 
 export { NewerDatabaseError } from './migrate-database';
 export type { LiveQuery, Reader, Transaction };
@@ -66,10 +60,15 @@ function createDatabase(connection: SqliteConnection, foreignKeys: ForeignKey[])
   const store = createStore(() => ({ isWriteFailing: false }));
   const events = createNanoEvents<{ commit: (writtenTables: string[]) => void }>();
   const mutex = new Mutex();
+  const commitCallbacks: (() => void)[] = [];
+  /** One handle serves every holder of the mutex, so that its prepared statements are reused. */
+  const handle = createTransaction(executeSql, commitCallbacks);
+  let observeSql: ((sql: string) => void) | undefined;
   let closing: Promise<void> | undefined;
 
   async function executeSql(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
     if (closing) throw new DatabaseError('the database is closed');
+    observeSql?.(sql);
     try {
       return await connection.executeSql(sql, parameters);
     } catch (error) {
@@ -81,32 +80,30 @@ function createDatabase(connection: SqliteConnection, foreignKeys: ForeignKey[])
     query: (reader: Reader) => PromiseLike<T>,
     readTables?: Set<string>,
   ): Promise<T> {
-    const reader = createQueryBuilder((sql, parameters) => {
-      if (readTables) findReadTables(sql).forEach((table) => readTables.add(table));
-      return executeSql(sql, parameters);
+    return mutex.runExclusive(async () => {
+      observeSql =
+        readTables && ((sql) => findReadTables(sql).forEach((table) => readTables.add(table)));
+      return query(handle);
     });
-    return mutex.runExclusive(async () => query(reader));
   }
 
   async function runTransaction<T>(work: (transaction: Transaction) => PromiseLike<T>): Promise<T> {
     const writtenTables = new Set<string>();
-    const commitCallbacks: (() => void)[] = [];
-    const transaction = createTransaction((sql, parameters) => {
-      findWrittenTables(sql, foreignKeys).forEach((table) => writtenTables.add(table));
-      return executeSql(sql, parameters);
-    }, commitCallbacks);
-
-    const result = await mutex.runExclusive(async () => {
+    const { result, callbacks } = await mutex.runExclusive(async () => {
+      observeSql = (sql) =>
+        findWrittenTables(sql, foreignKeys).forEach((table) => writtenTables.add(table));
       try {
-        const value = await runAtomically(executeSql, async () => work(transaction));
+        const result = await runAtomically(executeSql, async () => work(handle));
         if (writtenTables.size > 0) reportCommit([...writtenTables]);
-        return value;
+        return { result, callbacks: [...commitCallbacks] };
       } catch (error) {
         if (!closing && isStorageFailure(error)) store.setState({ isWriteFailing: true });
         throw error;
+      } finally {
+        commitCallbacks.length = 0;
       }
     });
-    for (const callback of commitCallbacks) callback();
+    for (const callback of callbacks) callback();
     return result;
   }
 

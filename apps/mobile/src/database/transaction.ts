@@ -14,7 +14,7 @@ export interface Transaction
   runSavepoint: (work: () => Promise<void>) => Promise<void>;
 }
 
-export function createQueryBuilder(executeSql: ExecuteSql): SqliteRemoteDatabase {
+function createQueryBuilder(executeSql: ExecuteSql): SqliteRemoteDatabase {
   return drizzle(async (sql, parameters: SqlValue[], method) => {
     const rows = await executeSql(sql, parameters);
     // For `get`, Drizzle expects the first row or undefined, although its type says otherwise.
@@ -22,7 +22,7 @@ export function createQueryBuilder(executeSql: ExecuteSql): SqliteRemoteDatabase
   });
 }
 
-/** Creates the handle of an open transaction. Deferred effects are added to `commitCallbacks`. */
+/** Deferred effects are added to `commitCallbacks`. */
 export function createTransaction(
   executeSql: ExecuteSql,
   commitCallbacks: (() => void)[],

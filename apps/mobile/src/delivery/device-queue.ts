@@ -1,5 +1,6 @@
 import { and, asc, eq, gt, sql } from 'drizzle-orm';
 import type { Reader } from '../database/database';
+import { defineStatement } from '../database/prepared-statement';
 import {
   outboxEntries,
   outboxPayloads,
@@ -19,6 +20,24 @@ export interface QueueHead {
   entry: OutboxEntry;
   payload: OutboxPayload;
 }
+
+const selectFirstEntry = defineStatement((reader) =>
+  reader
+    .select({ entry: outboxEntries, payload: outboxPayloads })
+    .from(outboxEntries)
+    .innerJoin(outboxPayloads, eq(outboxPayloads.id, outboxEntries.payloadId))
+    .where(
+      and(
+        eq(outboxEntries.deviceId, sql.placeholder('deviceId')),
+        IS_UNSENT,
+        eq(outboxPayloads.transport, sql.placeholder('transport')),
+        gt(outboxPayloads.expiresAt, sql.placeholder('time')),
+        sql`(${outboxPayloads.isVerificationStep} or not ${sql.placeholder('isHeldByKeyChange')})`,
+      ),
+    )
+    .orderBy(asc(outboxEntries.priority), asc(outboxEntries.id))
+    .limit(1),
+);
 
 export async function listQueuedDeviceIds(reader: Reader): Promise<string[]> {
   const rows = await reader
@@ -42,21 +61,11 @@ export async function findQueueHead(
   if (transport === 'internet' && !trust.isDeviceListCurrent) return undefined;
   const isHeldByKeyChange = listUnacceptedFingerprints(trust).length > 0;
 
-  const row = await reader
-    .select({ entry: outboxEntries, payload: outboxPayloads })
-    .from(outboxEntries)
-    .innerJoin(outboxPayloads, eq(outboxPayloads.id, outboxEntries.payloadId))
-    .where(
-      and(
-        eq(outboxEntries.deviceId, deviceId),
-        IS_UNSENT,
-        eq(outboxPayloads.transport, transport),
-        gt(outboxPayloads.expiresAt, time),
-        isHeldByKeyChange ? eq(outboxPayloads.isVerificationStep, true) : undefined,
-      ),
-    )
-    .orderBy(asc(outboxEntries.priority), asc(outboxEntries.id))
-    .limit(1)
-    .get();
+  const row = await selectFirstEntry(reader).get({
+    deviceId,
+    transport,
+    time,
+    isHeldByKeyChange: Number(isHeldByKeyChange),
+  });
   return row && { recipient, ...row };
 }

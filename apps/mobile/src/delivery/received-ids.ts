@@ -1,19 +1,27 @@
 import { DUPLICATE_DETECTION_WINDOW_MS } from '@alcove/protocol';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Reader, Transaction } from '../database/database';
+import { defineStatement } from '../database/prepared-statement';
 import { receivedIds } from '../database/schema/delivery';
+
+const selectReceivedId = defineStatement((reader) =>
+  reader
+    .select({ id: receivedIds.id })
+    .from(receivedIds)
+    .where(
+      and(
+        eq(receivedIds.accountId, sql.placeholder('accountId')),
+        eq(receivedIds.id, sql.placeholder('id')),
+      ),
+    ),
+);
 
 export async function wasIdReceived(
   reader: Reader,
   accountId: string,
   id: string,
 ): Promise<boolean> {
-  const row = await reader
-    .select({ id: receivedIds.id })
-    .from(receivedIds)
-    .where(and(eq(receivedIds.accountId, accountId), eq(receivedIds.id, id)))
-    .get();
-  return row !== undefined;
+  return (await selectReceivedId(reader).get({ accountId, id })) !== undefined;
 }
 
 /** Records an account's nonces and payload ids. Returns those that were not recorded before. */

@@ -9,10 +9,15 @@ import { createBackgroundJob, type BackgroundJob } from '../scheduling/backgroun
 import type { SessionService } from '../sessions/session-service';
 import { findQueueHead, listQueuedDeviceIds, type QueueHead } from './device-queue';
 import type { Outbox } from './outbox';
+import type { Ack } from './outbox-replies';
 import type { Transport } from './transport';
 
 class EnvelopeNotStoredError extends Error {
   override readonly name = 'EnvelopeNotStoredError';
+}
+
+interface QueueStep extends QueueHead {
+  envelope: Envelope | undefined;
 }
 
 export interface SenderDependencies {
@@ -46,16 +51,29 @@ export function createSender(
   }
 
   async function drainQueue(deviceId: string): Promise<void> {
-    while (transport.isReachable(deviceId)) {
-      const next = await database.runTransaction(async (transaction) => {
-        const position = { deviceId, transport: transport.kind, time: clock.getTime() };
-        const head = await findQueueHead(transaction, position);
-        return head && { ...head, envelope: await prepareEnvelope(transaction, head) };
-      });
-      if (!next) return;
-      if (next.envelope) await transmitEnvelope(next, next.envelope);
-      else await sessions.startSession(next.recipient, await transport.fetchPrekeyBundle(deviceId));
+    let step = await advanceQueue(deviceId);
+    while (step) {
+      if (step.envelope) {
+        step = await advanceQueue(deviceId, await transmitEnvelope(step, step.envelope));
+      } else {
+        await sessions.startSession(step.recipient, await transport.fetchPrekeyBundle(deviceId));
+        step = await advanceQueue(deviceId);
+      }
     }
+  }
+
+  /** Records the previous envelope's `ack` and prepares the next envelope, in one commit. */
+  async function advanceQueue(deviceId: string, ack?: Ack): Promise<QueueStep | undefined> {
+    const mustBackOff = ack?.status === 'retry';
+    const step = await database.runTransaction(async (transaction) => {
+      if (ack) await outbox.handleAck(transaction, ack);
+      if (mustBackOff || !transport.isReachable(deviceId)) return undefined;
+      const position = { deviceId, transport: transport.kind, time: clock.getTime() };
+      const head = await findQueueHead(transaction, position);
+      return head && { ...head, envelope: await prepareEnvelope(transaction, head) };
+    });
+    if (mustBackOff) throw new EnvelopeNotStoredError('ack status is retry');
+    return step;
   }
 
   /** Returns undefined if the entry needs a session first. */
@@ -93,12 +111,10 @@ export function createSender(
   async function transmitEnvelope(
     { recipient, payload }: QueueHead,
     envelope: Envelope,
-  ): Promise<void> {
+  ): Promise<Ack> {
     const status = await transport.sendEnvelope(envelope);
     const { nonce } = envelope;
-    const ack = { payloadId: payload.id, recipient, nonce, transport: transport.kind, status };
-    await database.runTransaction((transaction) => outbox.handleAck(transaction, ack));
-    if (status === 'retry') throw new EnvelopeNotStoredError('ack status is retry');
+    return { payloadId: payload.id, recipient, nonce, transport: transport.kind, status };
   }
 
   outbox.onEntriesReady(dispatchJob.requestRun);

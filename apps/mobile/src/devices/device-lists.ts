@@ -1,7 +1,8 @@
 import { computeFingerprint, deriveDeviceId, type CryptoPrimitives } from '@alcove/crypto';
 import type { ListedDevice } from '@alcove/protocol';
-import { and, asc, eq } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 import type { Reader, Transaction } from '../database/database';
+import { defineStatement } from '../database/prepared-statement';
 import { devices, type Device } from '../database/schema/devices';
 
 export class InvalidDeviceListError extends Error {
@@ -46,8 +47,15 @@ export async function storeDevices(
   }
 }
 
+const selectDevice = defineStatement((reader) =>
+  reader
+    .select()
+    .from(devices)
+    .where(eq(devices.id, sql.placeholder('deviceId'))),
+);
+
 export function findDevice(reader: Reader, deviceId: string): Promise<Device | undefined> {
-  return reader.select().from(devices).where(eq(devices.id, deviceId)).get();
+  return selectDevice(reader).get({ deviceId });
 }
 
 export async function listDevices(reader: Reader, accountId: string): Promise<Device[]> {

@@ -1,5 +1,6 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Reader, Transaction } from '../database/database';
+import { defineStatement } from '../database/prepared-statement';
 import { accounts, devices, trustedFingerprints } from '../database/schema/devices';
 import { deriveBadgeState } from './badge-state';
 
@@ -11,20 +12,33 @@ export interface AccountTrust {
   acceptedFingerprints: string[];
 }
 
+const ACCOUNT_IDS = sql`(select value from json_each(${sql.placeholder('accountIdsJson')}))`;
+
+const selectAccounts = defineStatement((reader) =>
+  reader.select().from(accounts).where(inArray(accounts.id, ACCOUNT_IDS)),
+);
+const selectActiveFingerprints = defineStatement((reader) =>
+  reader
+    .select({ accountId: devices.accountId, fingerprint: devices.fingerprint })
+    .from(devices)
+    .where(and(inArray(devices.accountId, ACCOUNT_IDS), eq(devices.status, 'active'))),
+);
+const selectTrustedFingerprints = defineStatement((reader) =>
+  reader
+    .select()
+    .from(trustedFingerprints)
+    .where(inArray(trustedFingerprints.accountId, ACCOUNT_IDS)),
+);
+
 /** Omits the accounts that this device does not know. */
 export async function readTrustByAccount(
   reader: Reader,
   accountIds: string[],
 ): Promise<Map<string, AccountTrust>> {
-  const accountRows = await reader.select().from(accounts).where(inArray(accounts.id, accountIds));
-  const deviceRows = await reader
-    .select({ accountId: devices.accountId, fingerprint: devices.fingerprint })
-    .from(devices)
-    .where(and(inArray(devices.accountId, accountIds), eq(devices.status, 'active')));
-  const trustedRows = await reader
-    .select()
-    .from(trustedFingerprints)
-    .where(inArray(trustedFingerprints.accountId, accountIds));
+  const parameters = { accountIdsJson: JSON.stringify(accountIds) };
+  const accountRows = await selectAccounts(reader).all(parameters);
+  const deviceRows = await selectActiveFingerprints(reader).all(parameters);
+  const trustedRows = await selectTrustedFingerprints(reader).all(parameters);
 
   const trustByAccount = new Map(
     accountRows.map((row) => [row.id, createEmptyTrust(row.isDeviceListCurrent)]),
@@ -46,13 +60,10 @@ export async function listVerifiedFingerprints(
   reader: Reader,
   accountId: string,
 ): Promise<string[]> {
-  const rows = await reader
-    .select({ fingerprint: trustedFingerprints.fingerprint })
-    .from(trustedFingerprints)
-    .where(
-      and(eq(trustedFingerprints.accountId, accountId), eq(trustedFingerprints.level, 'verified')),
-    );
-  return rows.map(({ fingerprint }) => fingerprint);
+  const rows = await selectTrustedFingerprints(reader).all({
+    accountIdsJson: JSON.stringify([accountId]),
+  });
+  return rows.filter(({ level }) => level === 'verified').map(({ fingerprint }) => fingerprint);
 }
 
 /** The changed keys that hold back sending until the user verifies or accepts them. */

@@ -2,14 +2,26 @@ import { deserializeSession, pruneSession, serializeSession, type Session } from
 import { MAX_SESSIONS_PER_DEVICE, SESSION_RECOVERY_INTERVAL_MS } from '@alcove/protocol';
 import { and, desc, eq, lte, notInArray, sql } from 'drizzle-orm';
 import type { Reader, Transaction } from '../database/database';
+import { defineStatement } from '../database/prepared-statement';
 import { sessionResets, sessions } from '../database/schema/sessions';
 
-export async function findSession(reader: Reader, sessionId: string): Promise<Session | undefined> {
-  const row = await reader
+const selectSession = defineStatement((reader) =>
+  reader
     .select({ state: sessions.state })
     .from(sessions)
-    .where(eq(sessions.id, sessionId))
-    .get();
+    .where(eq(sessions.id, sql.placeholder('sessionId'))),
+);
+const selectSendingSession = defineStatement((reader) =>
+  reader
+    .select({ state: sessions.state })
+    .from(sessions)
+    .where(and(eq(sessions.deviceId, sql.placeholder('deviceId')), eq(sessions.canSend, true)))
+    .orderBy(desc(sessions.recency))
+    .limit(1),
+);
+
+export async function findSession(reader: Reader, sessionId: string): Promise<Session | undefined> {
+  const row = await selectSession(reader).get({ sessionId });
   return row && deserializeSession(row.state);
 }
 
@@ -17,13 +29,7 @@ export async function findSendingSession(
   reader: Reader,
   deviceId: string,
 ): Promise<Session | undefined> {
-  const row = await reader
-    .select({ state: sessions.state })
-    .from(sessions)
-    .where(and(eq(sessions.deviceId, deviceId), eq(sessions.canSend, true)))
-    .orderBy(desc(sessions.recency))
-    .limit(1)
-    .get();
+  const row = await selectSendingSession(reader).get({ deviceId });
   return row && deserializeSession(row.state);
 }
 

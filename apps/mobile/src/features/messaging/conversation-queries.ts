@@ -1,5 +1,6 @@
 import { count, desc, eq, inArray, max, sql, type SQL } from 'drizzle-orm';
 import type { Reader } from '../../database/database';
+import { defineStatement } from '../../database/prepared-statement';
 import {
   conversations,
   messages,
@@ -34,13 +35,27 @@ export interface MessagePage {
   hasOlderMessages: boolean;
 }
 
+const selectConversation = defineStatement((reader) =>
+  reader
+    .select()
+    .from(conversations)
+    .where(eq(conversations.id, sql.placeholder('id'))),
+);
+
+export function findConversationRow(
+  reader: Reader,
+  id: string,
+): Promise<ConversationRow | undefined> {
+  return selectConversation(reader).get({ id });
+}
+
 /** A direct conversation that has no row yet reads as an empty one. */
 export async function readConversationRow(
   reader: Reader,
   ownAccountId: string,
   id: string,
 ): Promise<ConversationRow> {
-  const row = await reader.select().from(conversations).where(eq(conversations.id, id)).get();
+  const row = await findConversationRow(reader, id);
   return (
     row ?? { id, contactId: id, memberIds: [ownAccountId, id].sort(), draft: '', hasLeft: false }
   );

@@ -15,6 +15,7 @@ import type { DeviceDirectory } from '../../devices/device-directory';
 import type { LocalDevice } from '../../devices/local-device';
 import type { Clock } from '../../platform/clock';
 import {
+  findConversationRow,
   listConversations,
   readConversation,
   readConversationRow,
@@ -89,12 +90,17 @@ export function createConversationService(dependencies: Dependencies): Conversat
     const recipientIds = memberIds.filter((memberId) => memberId !== ownAccountId);
     const contactId = recipientIds.length === 1 ? recipientIds[0] : undefined;
     const id = contactId ?? deriveGroupId(crypto, memberIds);
-    await devices.trackAccounts(transaction, recipientIds);
-    await transaction
-      .insert(conversations)
-      .values({ id, contactId, memberIds })
-      .onConflictDoNothing();
-    return { ...(await readConversationRow(transaction, ownAccountId, id)), recipientIds };
+    const storedRow = await findConversationRow(transaction, id);
+    // A stored group can name a person who has since been removed from the contacts.
+    if (!storedRow?.contactId) await devices.trackAccounts(transaction, recipientIds);
+    const row =
+      storedRow ??
+      (await transaction
+        .insert(conversations)
+        .values({ id, contactId, memberIds })
+        .returning()
+        .get());
+    return { ...row, recipientIds };
   }
 
   async function ensureConversation(

@@ -1,15 +1,14 @@
 // Turns the outbox's reports and the recipients' receipts into the status of a sent message.
 import type { PayloadOf } from '@alcove/protocol';
-import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/database';
-import { messages, type Message } from '../../database/schema/messages';
+import type { Message } from '../../database/schema/messages';
 import type { DeliveryProgress } from '../../delivery/delivery-progress';
 import type { Outbox } from '../../delivery/outbox';
 import { INTERNET_ROUTE, type TransportMode } from '../../delivery/route';
 import type { LocalDevice } from '../../devices/local-device';
-import { readTrust } from '../../devices/trust';
+import { listVerifiedFingerprints } from '../../devices/trust';
 import { readConversationRow } from './conversation-queries';
-import { findOutgoingMessage, updateMessage, type ChatMessage } from './message-rows';
+import { findOutgoingMessageById, updateMessage, type ChatMessage } from './message-rows';
 import { canAdvanceStatus, UNSENT_STATUSES } from './message-status';
 
 interface Dependencies {
@@ -23,7 +22,11 @@ export async function applyProgress(
   dependencies: Dependencies,
   { payloadId, ...changes }: DeliveryProgress,
 ): Promise<void> {
-  const message = await findOwnMessage(transaction, dependencies.localDevice, payloadId);
+  const message = await findOutgoingMessageById(
+    transaction,
+    dependencies.localDevice.accountId,
+    payloadId,
+  );
   if (message) await advanceMessage(transaction, dependencies, message, changes);
 }
 
@@ -37,7 +40,7 @@ export async function applyReceipt(
   const { localDevice } = dependencies;
   if (senderId === localDevice.accountId) return;
   for (const payloadId of payloadIds) {
-    const message = await findOwnMessage(transaction, localDevice, payloadId);
+    const message = await findOutgoingMessageById(transaction, localDevice.accountId, payloadId);
     if (!message || message.status === status) continue;
     const conversation = await readConversationRow(
       transaction,
@@ -48,17 +51,6 @@ export async function applyReceipt(
       await advanceMessage(transaction, dependencies, message, { status });
     }
   }
-}
-
-function findOwnMessage(
-  transaction: Transaction,
-  { accountId }: LocalDevice,
-  id: string,
-): Promise<ChatMessage | undefined> {
-  return findOutgoingMessage(
-    transaction,
-    and(eq(messages.senderId, accountId), eq(messages.id, id)),
-  );
 }
 
 async function advanceMessage(
@@ -80,7 +72,7 @@ async function copyToOwnDevices(
   { id, sequence, conversationId, content, transport, createdAt }: ChatMessage,
 ): Promise<void> {
   if (transport === 'bluetooth' && getTransportMode() === 'bluetoothOnly') return;
-  const { verifiedFingerprints } = await readTrust(transaction, localDevice.accountId);
+  const verifiedFingerprints = await listVerifiedFingerprints(transaction, localDevice.accountId);
   const hasOtherConfirmedDevice = verifiedFingerprints.length > 1;
   if (!hasOtherConfirmedDevice) return;
 

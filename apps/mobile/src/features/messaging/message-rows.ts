@@ -1,6 +1,7 @@
 import type { MessageContent } from '@alcove/protocol';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Reader, Transaction } from '../../database/database';
+import { defineStatement } from '../../database/prepared-statement';
 import { messages, type Message } from '../../database/schema/messages';
 
 /** A message that a person wrote, unlike a line that this device added. */
@@ -17,6 +18,27 @@ export async function findOutgoingMessage(
     .get();
   // Only rows with the direction `local` hold other content.
   return row as ChatMessage | undefined;
+}
+
+const selectMessageById = defineStatement((reader) =>
+  reader
+    .select()
+    .from(messages)
+    .where(
+      and(
+        eq(messages.senderId, sql.placeholder('senderId')),
+        eq(messages.id, sql.placeholder('id')),
+        eq(messages.direction, 'outgoing'),
+      ),
+    ),
+);
+
+export async function findOutgoingMessageById(
+  reader: Reader,
+  senderId: string,
+  id: string,
+): Promise<ChatMessage | undefined> {
+  return (await selectMessageById(reader).get({ senderId, id })) as ChatMessage | undefined;
 }
 
 export async function updateMessage(
