@@ -101,6 +101,31 @@ CREATE TABLE `trusted_fingerprints` (
 	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `live_locations` (
+	`message_sequence` integer PRIMARY KEY NOT NULL,
+	`expires_at` integer NOT NULL,
+	`stopped_at` integer,
+	`position` blob,
+	`update_index` integer DEFAULT -1 NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`message_sequence`) REFERENCES `messages`(`sequence`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `outgoing_shares` (
+	`id` text PRIMARY KEY NOT NULL,
+	`conversation_id` text NOT NULL,
+	`message_sequence` integer,
+	`started_at` integer NOT NULL,
+	`expires_at` integer NOT NULL,
+	`next_update_at` integer NOT NULL,
+	`has_internet_consent` integer NOT NULL,
+	`has_bluetooth_failed` integer NOT NULL,
+	FOREIGN KEY (`conversation_id`) REFERENCES `conversations`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`message_sequence`) REFERENCES `messages`(`sequence`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `outgoing_shares_conversation_id_unique` ON `outgoing_shares` (`conversation_id`);--> statement-breakpoint
+CREATE INDEX `outgoing_shares_message` ON `outgoing_shares` (`message_sequence`);--> statement-breakpoint
 CREATE TABLE `conversations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`contact_id` text,
