@@ -16,6 +16,7 @@ import { FakeAsyncStorage } from './fake-async-storage';
 import { FakeClipboard } from './fake-clipboard';
 import { FakeClock } from './fake-clock';
 import { FakeDeviceInfo } from './fake-device-info';
+import { createFakeGeolocation, type FakeGeolocationService } from './fake-geolocation-service';
 import { FakeKeychain } from './fake-keychain';
 import { FakeOpSqlite } from './fake-op-sqlite';
 import { FakePermissions } from './fake-permissions';
@@ -28,6 +29,7 @@ export interface FakeAdapters
   extends Omit<PlatformAdapters, keyof FakeSystemAdapters>, FakeSystemAdapters {
   readonly faults: FaultInjector;
   readonly keychain: FakeKeychain;
+  readonly geolocationService: FakeGeolocationService;
   readonly clock: FakeClock;
   readonly appState: FakeAppState;
   readonly deviceInfo: FakeDeviceInfo;
@@ -65,6 +67,8 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     callMedia: createFakeCallMedia(),
     CallVideoView: FakeCallVideoView,
     connectionPolicy: DIRECT_CONNECTION_POLICY,
+    LocationMap: null,
+    ...createFakeGeolocation(storage.operatingSystem, clock),
     ...createFakeSystemAdapters(),
   };
 }

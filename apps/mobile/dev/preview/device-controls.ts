@@ -1,3 +1,4 @@
+import type { Position } from '@alcove/protocol';
 import type { Lifecycle } from '../../src/application/lifecycle';
 import type { Settings } from '../../src/features/settings/settings-service';
 import type { AppStatus } from '../../src/platform/app-state';
@@ -17,6 +18,8 @@ export interface DeviceControls extends SystemControls {
   getPermission: (name: PermissionName) => PermissionStatus;
   /** Leaves the app, changes the permission in the system settings, and returns. */
   setPermission: (name: PermissionName, status: PermissionStatus) => void;
+  setPosition: (position: Position) => void;
+  setLocationEnabled: (isEnabled: boolean) => void;
   advanceTime: (durationMs: number) => void;
   /** Shows any screen in another theme without leaving it. */
   setTheme: (theme: Settings['theme']) => Promise<void>;
@@ -45,6 +48,12 @@ export function createDeviceControls(
       adapters.appState.setStatus('background');
       adapters.permissions.setStatus(name, status);
       adapters.appState.setStatus(appStatus);
+    },
+    setPosition(position) {
+      adapters.geolocationService.position = position;
+    },
+    setLocationEnabled(isEnabled) {
+      adapters.geolocationService.isLocationEnabled = isEnabled;
     },
     advanceTime: (durationMs) => adapters.clock.advanceTime(durationMs),
     setTheme: (theme) => lifecycle.settings.updateSettings({ theme }),

@@ -6,6 +6,10 @@ import { DIRECT_CONNECTION_POLICY } from '../direct-connection-policy';
 import { FakeAppState } from '../fakes/fake-app-state';
 import { FakeAsyncStorage } from '../fakes/fake-async-storage';
 import { FakeDeviceInfo } from '../fakes/fake-device-info';
+import {
+  createFakeGeolocation,
+  type FakeGeolocationService,
+} from '../fakes/fake-geolocation-service';
 import { FakeKeychain } from '../fakes/fake-keychain';
 import { createFakeSystemAdapters, type FakeSystemAdapters } from '../fakes/fake-system-adapters';
 import { createBrowserFileSystem, SYSTEM_DIRECTORIES } from './browser-file-system';
@@ -14,6 +18,7 @@ import { createBrowserSqlite } from './browser-sqlite';
 import { createBrowserStorage } from './browser-storage';
 import { createBrowserCallAdapters } from './calls/browser-call-adapters';
 import type { DeviceOptions } from './device-options';
+import { GridMap } from './GridMap';
 import { PreviewClock } from './preview-clock';
 
 export interface PreviewAdapters
@@ -21,6 +26,7 @@ export interface PreviewAdapters
   readonly clock: PreviewClock;
   readonly appState: FakeAppState;
   readonly permissions: BrowserPermissions;
+  readonly geolocationService: FakeGeolocationService;
 }
 
 export function createPreviewAdapters(options: DeviceOptions): PreviewAdapters {
@@ -44,6 +50,8 @@ export function createPreviewAdapters(options: DeviceOptions): PreviewAdapters {
     clipboard: { copyText: (text) => void navigator.clipboard.writeText(text) },
     permissions,
     connectionPolicy: DIRECT_CONNECTION_POLICY,
+    LocationMap: GridMap,
+    ...createFakeGeolocation(operatingSystem, clock),
     ...createBrowserCallAdapters(),
     ...createFakeSystemAdapters(),
   };

@@ -1,4 +1,5 @@
 import { createContactService, type ContactService } from '../features/contacts/contact-service';
+import { createLocationService, type LocationService } from '../features/location/location-service';
 import {
   createConversationService,
   type ConversationService,
@@ -23,6 +24,7 @@ export interface FeatureServices {
   profile: ProfileService;
   conversations: ConversationService;
   messaging: MessagingService;
+  location: LocationService;
   notifications: NotificationService;
   shortcuts: ShortcutService;
 }
@@ -39,6 +41,7 @@ export function createFeatureServices(context: AccountContext & CoreServices): F
     conversations,
     messaging,
     notifications,
+    location: createLocationService({ ...context, messaging }),
     shortcuts: createShortcutService(context),
   };
 }

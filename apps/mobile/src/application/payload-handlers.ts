@@ -14,6 +14,10 @@ export function createIncomingHandlers(services: CoreServices & FeatureServices)
         return services.messaging.handleReceipt(transaction, payload, context);
       case 'groupLeave':
         return services.conversations.handleGroupLeave(transaction, payload, context);
+      case 'liveLocationUpdate':
+        return services.location.handleUpdate(transaction, payload, context);
+      case 'liveLocationStop':
+        return services.location.handleStop(transaction, payload, context);
       case 'profile':
         return services.contacts.handleProfile(transaction, payload, context);
       case 'sessionReset':

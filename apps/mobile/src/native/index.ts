@@ -8,9 +8,11 @@ import * as WebRtc from '@stream-io/react-native-webrtc';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import { Config } from 'react-native-config';
 import { getModel } from 'react-native-device-info';
+import GeolocationService from 'react-native-geolocation-service';
 import InCallManager from 'react-native-incall-manager';
 import * as Keychain from 'react-native-keychain';
 import { getCountry } from 'react-native-localize';
+import * as Maps from 'react-native-maps';
 import * as NotifyKit from 'react-native-notify-kit';
 import RNPermissions from 'react-native-permissions';
 import QuickCrypto from 'react-native-quick-crypto';
@@ -25,8 +27,10 @@ import { systemClock } from './clock';
 import { createDeviceInfo } from './device-info';
 import { createFileSystem } from './file-system';
 import { createForegroundService } from './foreground-service';
+import { createGeolocation } from './geolocation';
 import { createKeyValueStorage } from './key-value-storage';
 import { createKeystore } from './keystore';
+import { createLocationMap } from './location-map';
 import { createLockScreen } from './lock-screen';
 import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
@@ -68,6 +72,8 @@ export function createNativeAdapters(
     push: createSocketPushService(foregroundService),
     localNotifications: createNotifications(NotifyKit, operatingSystem),
     lockScreen: createLockScreen(NativeLockScreen),
+    geolocation: createGeolocation(GeolocationService, operatingSystem, systemClock),
+    LocationMap: createLocationMap(Maps, Config.GOOGLE_MAPS_API_KEY),
     callMedia: createPhoneCallMedia({
       webRtc: WebRtc,
       frameEncryption: NativeFrameEncryption,

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { AddContactScreen } from '../screens/contacts/AddContactScreen';
+import { LocationMapScreen } from '../screens/location/LocationMapScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { BlockedContactsScreen } from '../screens/settings/BlockedContactsScreen';
 import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
@@ -21,6 +22,7 @@ export function MainNavigator(): ReactElement {
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="LocationMap" component={LocationMapScreen} />
         <Stack.Screen name="AddContact" component={AddContactScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Keys" component={KeysScreen} />

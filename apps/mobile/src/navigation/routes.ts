@@ -1,3 +1,4 @@
+import type { Position } from '@alcove/protocol';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -20,6 +21,8 @@ export type MainParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** A direct conversation's id is the contact's account id. */
   Chat: { conversationId: string };
+  /** A live location moves on from `position`. */
+  LocationMap: { messageSequence: number; position: Position; senderName: string };
   AddContact: undefined;
   EditProfile: undefined;
   Keys: undefined;

@@ -8,8 +8,10 @@ import type { ConnectionPolicy } from './connection-policy';
 import type { DeviceInfo } from './device-info';
 import type { FileSystem } from './file-system';
 import type { ForegroundService } from './foreground-service';
+import type { Geolocation } from './geolocation';
 import type { KeyValueStorage } from './key-value-storage';
 import type { Keystore } from './keystore';
+import type { LocationMap } from './location-map';
 import type { LockScreen } from './lock-screen';
 import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
@@ -33,6 +35,9 @@ export interface PlatformAdapters {
   readonly push: PushService;
   readonly localNotifications: Notifications;
   readonly lockScreen: LockScreen;
+  readonly geolocation: Geolocation;
+  /** Null in a build without a Google Maps key. */
+  readonly LocationMap: LocationMap | null;
   readonly callMedia: CallMedia;
   readonly CallVideoView: CallVideoView;
   readonly connectionPolicy: ConnectionPolicy;

@@ -2,6 +2,7 @@ import { decode, encode } from '@msgpack/msgpack';
 import { z } from 'zod';
 import { randomIdSchema } from '../ids';
 import { deliveryPayloadSchema } from './delivery';
+import { locationPayloadSchema } from './location';
 import { messagingPayloadSchema } from './messaging';
 import { profilePayloadSchema } from './profile';
 
@@ -10,6 +11,7 @@ const DECODER_LIMITS = { maxArrayLength: 256, maxMapLength: 64 };
 
 const payloadSchema = z.discriminatedUnion('kind', [
   deliveryPayloadSchema,
+  locationPayloadSchema,
   messagingPayloadSchema,
   profilePayloadSchema,
 ]);

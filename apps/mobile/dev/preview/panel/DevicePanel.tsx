@@ -4,6 +4,7 @@ import { AssistantControl } from './AssistantControl';
 import { Checkbox } from './Checkbox';
 import { NotificationControl } from './NotificationControl';
 import { PermissionControl } from './PermissionControl';
+import { PositionControl } from './PositionControl';
 
 interface DevicePanelProps {
   controls: DeviceControls;
@@ -28,6 +29,7 @@ export function DevicePanel({ controls, onRestart }: DevicePanelProps): ReactEle
         <button onClick={() => void controls.setTheme('light')}>Light</button>
       </div>
       <PermissionControl controls={controls} />
+      <PositionControl controls={controls} />
       <NotificationControl controls={controls} />
       <AssistantControl controls={controls} />
     </>

@@ -13,11 +13,12 @@ import type { ConversationService } from './conversation-service';
 import { findOutgoingMessage, updateMessage, type ChatMessage } from './message-rows';
 
 export interface OutgoingMessages {
-  /** Stores a message and queues it over the route of the transport mode. */
+  /** Stores a message and queues it, by default over the route of the transport mode. */
   addMessage: (
     transaction: Transaction,
     conversationId: string,
     content: MessageContent,
+    route?: Route,
   ) => Promise<ChatMessage>;
   /** Queues a stored message again, for the devices that are active now. */
   requeueMessage: (transaction: Transaction, message: ChatMessage, route: Route) => Promise<void>;
@@ -84,9 +85,13 @@ export function createOutgoingMessages(dependencies: OutgoingDependencies): Outg
   }
 
   return {
-    async addMessage(transaction, conversationId, content) {
+    async addMessage(
+      transaction,
+      conversationId,
+      content,
+      route = selectRoute(getTransportMode()),
+    ) {
       await conversations.ensureConversation(transaction, conversationId);
-      const route = selectRoute(getTransportMode());
       const row = await transaction
         .insert(messages)
         .values({

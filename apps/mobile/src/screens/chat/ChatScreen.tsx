@@ -31,7 +31,7 @@ export function ChatScreen({ route }: MainScreenProps<'Chat'>): ReactElement {
       isScrollable={false}
       header={<ChatHeader conversation={conversation} />}
     >
-      <StatusBanners />
+      <StatusBanners conversationId={conversation.id} />
       <MessageList conversation={conversation} />
       <ChatFooter conversation={conversation} />
     </Screen>

@@ -10,6 +10,7 @@ import type { Conversation } from '../../features/messaging/conversation-queries
 import { useServices } from '../../store/account-context';
 import { useAsyncAction } from '../../store/use-async-action';
 import { createStylesHook, sizes, spacing } from '../../theme';
+import { AttachButton } from './AttachButton';
 import { useDraft } from './use-draft';
 
 export function Composer({ conversation }: { conversation: Conversation }): ReactElement {
@@ -39,6 +40,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
         />
       )}
       <View style={styles.composer}>
+        <AttachButton conversation={conversation} />
         <TextInput
           aria-label="Message"
           placeholder="Message"
@@ -70,7 +72,7 @@ const useStyles = createStylesHook((colors) => ({
   input: {
     flex: 1,
     maxHeight: sizes.composerMaxHeight,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
 }));

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Text } from '../../components/Text';
 import type { Message } from '../../database/schema/messages';
 import type { Conversation } from '../../features/messaging/conversation-queries';
+import { LiveLocationBody } from '../location/LiveLocationBody';
+import { LocationBody } from '../location/LocationBody';
 import { getBubbleColors } from './bubble-colors';
 import { describeMessage } from './message-text';
 
@@ -19,6 +21,10 @@ export function MessageBody(props: MessageBodyProps): ReactElement {
   switch (content.kind) {
     case 'text':
       return <Text color={color}>{content.text}</Text>;
+    case 'location':
+      return <LocationBody {...props} position={content.position} />;
+    case 'liveLocation':
+      return <LiveLocationBody {...props} />;
     default:
       return <Text color={color}>{describeMessage(message, conversation)}</Text>;
   }

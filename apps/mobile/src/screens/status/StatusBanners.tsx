@@ -4,14 +4,16 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../store/account-context';
+import { LiveShareBanner } from '../location/LiveShareBanner';
 
 /** App-wide conditions, shown below the header of every tab and chat. */
-export function StatusBanners(): ReactElement {
+export function StatusBanners({ conversationId }: { conversationId?: string }): ReactElement {
   const { connection, database } = useServices();
   const isOffline = useStore(connection.store, ({ status }) => status === 'disconnected');
   const { isWriteFailing } = useStore(database.store);
   return (
     <>
+      <LiveShareBanner conversationId={conversationId} />
       {isOffline && (
         <Banner
           icon={WifiOff}
