@@ -91,9 +91,10 @@ function createEngineSession(engine: WebRtcEngine, microphone: Capture): EngineS
     }
   }
 
-  async function releaseDevices(): Promise<void> {
-    await stopCamera();
+  async function releaseResources(): Promise<void> {
+    for (const connection of connections) connection.closeConnection();
     microphone.dispose();
+    await cameraMutex.runExclusive(stopCamera);
     await engine.dispose();
   }
 
@@ -113,8 +114,7 @@ function createEngineSession(engine: WebRtcEngine, microphone: Capture): EngineS
       return connection;
     },
     dispose() {
-      for (const connection of connections) connection.closeConnection();
-      disposal ??= cameraMutex.runExclusive(releaseDevices);
+      disposal ??= releaseResources();
       return disposal;
     },
   };
