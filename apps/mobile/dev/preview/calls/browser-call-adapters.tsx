@@ -16,6 +16,8 @@ interface BrowserCallAdapters {
 
 /** Real WebRTC media. A browser has no audio routes, and the preview plays no ringtone. */
 export function createBrowserCallAdapters(): BrowserCallAdapters {
+  // Started now, so that loading it does not delay a call's first frame.
+  const worker = new Worker(new URL('./frame-worker.ts', import.meta.url), { type: 'module' });
   const streams: StreamRegistry = new Map();
   const inCallManager = new FakeInCallManager();
 
@@ -55,7 +57,7 @@ export function createBrowserCallAdapters(): BrowserCallAdapters {
         deviceEvents: inCallManager,
         platform: { OS: 'android' },
       }),
-      openEngine: () => Promise.resolve(createBrowserEngine(streams)),
+      openEngine: () => Promise.resolve(createBrowserEngine(worker, streams)),
     }),
     CallVideoView: BrowserCallVideoView,
   };

@@ -15,9 +15,7 @@ const CHROMIUM_CONFIGURATION = { encodedInsertableStreams: true };
 /** The streams that a video view can show, by id. */
 export type StreamRegistry = Map<string, MediaStream>;
 
-export function createBrowserEngine(streams: StreamRegistry): WebRtcEngine {
-  const worker = new Worker(new URL('./frame-worker.ts', import.meta.url), { type: 'module' });
-
+export function createBrowserEngine(worker: Worker, streams: StreamRegistry): WebRtcEngine {
   return {
     async startCapture(constraints) {
       const stream = await navigator.mediaDevices.getUserMedia(constraints);
@@ -35,10 +33,7 @@ export function createBrowserEngine(streams: StreamRegistry): WebRtcEngine {
     },
     listCodecs: (kind) => RTCRtpReceiver.getCapabilities(kind)?.codecs ?? [],
     createConnection: (configuration) => createBrowserConnection(configuration, worker, streams),
-    dispose() {
-      worker.terminate();
-      return Promise.resolve();
-    },
+    dispose: () => Promise.resolve(),
   };
 }
 
