@@ -1,10 +1,21 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
+import type { Database } from '../src/db/database';
 import { runSetupStatements } from '../src/db/migrate-database';
 import { SetupError } from '../src/setup-error';
 import { readDevSettings } from './dev-settings';
 
 const MAINTENANCE_DATABASE = 'postgres';
+
+export type ExecuteSql = <Row extends pg.QueryResultRow = Record<string, unknown>>(
+  text: string,
+  values?: unknown[],
+) => Promise<Row[]>;
+
+export function createSqlExecutor({ $client: pool }: Database): ExecuteSql {
+  return async <Row extends pg.QueryResultRow>(text: string, values?: unknown[]) =>
+    (await pool.query<Row>(text, values)).rows;
+}
 
 function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));

@@ -47,7 +47,7 @@ function registerDevRoutes(server: HttpServer, { clock, smsGateway }: DevServerD
   server.get('/dev/codes/:phone', {
     ...options,
     schema: { params: z.object({ phone: z.string() }) },
-    handler: (request) => ({ code: smsGateway.getLastCode(request.params.phone) }),
+    handler: (request) => ({ code: smsGateway.findLastCode(request.params.phone) }),
   });
   server.get('/dev/time', options, readTime);
   server.post('/dev/time', {

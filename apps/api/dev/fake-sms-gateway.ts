@@ -23,7 +23,13 @@ export class FakeSmsGateway implements SmsGateway {
     return Promise.resolve();
   }
 
-  getLastCode(phone: string): string | null {
+  findLastCode(phone: string): string | null {
     return this.codeByPhone.get(phone) ?? null;
+  }
+
+  getLastCode(phone: string): string {
+    const code = this.findLastCode(phone);
+    if (code === null) throw new Error(`no code was sent to ${phone}`);
+    return code;
   }
 }

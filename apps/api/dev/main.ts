@@ -1,6 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { openDatabase } from '../src/db/database';
-import { migrateDatabase } from '../src/db/migrate-database';
+import { prepareDatabase } from '../src/db/prepare-database';
 import { prepareStorageDirectory, runServer } from '../src/run-server';
 import { runEntryPoint } from '../src/setup-error';
 import { AdjustableClock } from './adjustable-clock';
@@ -14,9 +13,8 @@ await runEntryPoint(async () => {
   const fileStorageDirectory = fileURLToPath(new URL('../.data/files', import.meta.url));
   await prepareStorageDirectory(fileStorageDirectory);
   await createDatabaseIfMissing(settings.DATABASE_URL);
-  await migrateDatabase(settings.DATABASE_URL);
+  const database = await prepareDatabase(settings.DATABASE_URL, settings.PHONE_HASH_SECRET);
 
-  const database = openDatabase(settings.DATABASE_URL);
   const server = createDevServer({
     database,
     fileStorageDirectory,

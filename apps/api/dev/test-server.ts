@@ -2,11 +2,16 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { closeDatabase, openDatabase, type Database } from '../src/db/database';
+import { closeDatabase, openDatabase } from '../src/db/database';
 import { migrateDatabase } from '../src/db/migrate-database';
 import { findCompleteFile } from '../src/files/stored-files';
 import { AdjustableClock } from './adjustable-clock';
-import { createTestDatabase, dropTestDatabase } from './dev-databases';
+import {
+  createSqlExecutor,
+  createTestDatabase,
+  dropTestDatabase,
+  type ExecuteSql,
+} from './dev-databases';
 import { createDevServer, type DevServerOptions } from './dev-server';
 import { FakeSmsGateway } from './fake-sms-gateway';
 
@@ -29,10 +34,7 @@ export interface TestServer {
   smsGateway: FakeSmsGateway;
   /** Throws if no code was sent to the number. */
   getLastCode: (phoneE164: string) => string;
-  executeSql: <Row extends pg.QueryResultRow = Record<string, unknown>>(
-    text: string,
-    values?: unknown[],
-  ) => Promise<Row[]>;
+  executeSql: ExecuteSql;
   /** Every row of every table, one on each line, with bytes in hexadecimal. */
   dumpDatabase: () => Promise<string>;
   getBlobPath: (fileId: string) => Promise<string>;
@@ -43,13 +45,13 @@ export interface TestServer {
   dispose: () => Promise<void>;
 }
 
-async function dumpDatabase({ $client: pool }: Database): Promise<string> {
-  const tables = await pool.query<{ name: string }>(
+async function dumpDatabase(executeSql: ExecuteSql): Promise<string> {
+  const tables = await executeSql<{ name: string }>(
     "select tablename as name from pg_tables where schemaname = 'public' order by name",
   );
   let dump = '';
-  for (const { name } of tables.rows) {
-    const { rows } = await pool.query<{ json: string }>(
+  for (const { name } of tables) {
+    const rows = await executeSql<{ json: string }>(
       `select to_json(entry)::text as json from ${pg.escapeIdentifier(name)} entry order by json`,
     );
     dump += rows.map(({ json }) => `${name} ${json}\n`).join('');
@@ -71,6 +73,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     fileStorageDirectory: await mkdtemp(join(tmpdir(), 'alcove-blobs-')),
   };
   const { database, clock, smsGateway, fileStorageDirectory } = dependencies;
+  const executeSql = createSqlExecutor(database);
   let server = createDevServer(dependencies, options);
   const url = await server.listen({ host: HOST, port: options.port ?? 0 });
 
@@ -84,15 +87,9 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     fileStorageDirectory,
     clock,
     smsGateway,
-    getLastCode(phoneE164) {
-      const code = smsGateway.getLastCode(phoneE164);
-      if (code === null) throw new Error(`no code was sent to ${phoneE164}`);
-      return code;
-    },
-    async executeSql<Row extends pg.QueryResultRow>(text: string, values?: unknown[]) {
-      return (await database.$client.query<Row>(text, values)).rows;
-    },
-    dumpDatabase: () => dumpDatabase(database),
+    getLastCode: (phone) => smsGateway.getLastCode(phone),
+    executeSql,
+    dumpDatabase: () => dumpDatabase(executeSql),
     async getBlobPath(fileId) {
       const file = await findCompleteFile(database, fileId);
       if (!file) throw new Error(`no complete file has the id ${fileId}`);

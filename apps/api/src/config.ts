@@ -80,7 +80,7 @@ export function parseSettings<T>(schema: z.ZodType<T>, environment: Environment)
 }
 
 /** Reads the process environment, after adding the variables of `environmentFile` if it exists. */
-export function readSettings<T>(schema: z.ZodType<T>, environmentFile?: URL): T {
+export function readSettings<T>(schema: z.ZodType<T>, environmentFile?: string | URL): T {
   if (environmentFile && existsSync(environmentFile)) process.loadEnvFile(environmentFile);
   return parseSettings(schema, process.env);
 }

@@ -2,8 +2,7 @@ import { RELAY_LIMITS } from '@alcove/protocol';
 import { createHttpSmsGateway } from './auth/sms-gateway';
 import { systemClock } from './clock';
 import { productionSettingsSchema, readSettings } from './config';
-import { openDatabase } from './db/database';
-import { migrateDatabase } from './db/migrate-database';
+import { prepareDatabase } from './db/prepare-database';
 import { prepareStorageDirectory, runServer } from './run-server';
 import { createServer } from './server';
 import { runEntryPoint } from './setup-error';
@@ -11,9 +10,8 @@ import { runEntryPoint } from './setup-error';
 await runEntryPoint(async () => {
   const settings = readSettings(productionSettingsSchema);
   await prepareStorageDirectory(settings.FILE_STORAGE_DIRECTORY);
-  await migrateDatabase(settings.DATABASE_URL);
+  const database = await prepareDatabase(settings.DATABASE_URL, settings.PHONE_HASH_SECRET);
 
-  const database = openDatabase(settings.DATABASE_URL);
   const server = createServer({
     database,
     clock: systemClock,

@@ -21,6 +21,12 @@ const VARIANT_RULES: [pattern: RegExp, replacement: string][] = [
   [/^\+55(\d{2})9(?=[6-9]\d{7}$)/, '+55$1'],
 ];
 
+/** Returns undefined unless `text` is the ISO 3166-1 alpha-2 code of a country, in either case. */
+export function parseCountryCode(text: string): CountryCode | undefined {
+  const country = text.toUpperCase();
+  return isSupportedCountry(country) ? country : undefined;
+}
+
 function parseE164(text: string, defaultCountry: CountryCode | undefined): string | null {
   const parsed = parsePhoneNumberFromString(text, defaultCountry);
   if (!parsed) return null;
@@ -36,13 +42,12 @@ function parseE164(text: string, defaultCountry: CountryCode | undefined): strin
  * `defaultCountry` (ISO 3166-1 alpha-2) applies when `input` has no country calling code.
  */
 export function normalizePhoneNumber(input: string, defaultCountry?: string): string | null {
-  const country = defaultCountry?.toUpperCase() ?? '';
   const text = convertDigitsToAscii(input.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
     .replace(/\s+/g, ' ')
     .trim();
   return (
-    parseE164(text, isSupportedCountry(country) ? country : undefined) ??
+    parseE164(text, parseCountryCode(defaultCountry ?? '')) ??
     // 00 is written for "+" even where the international prefix is another one.
     parseE164(text.replace(/^00/, '+'), undefined)
   );

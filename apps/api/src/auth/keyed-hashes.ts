@@ -12,6 +12,7 @@ export interface KeyedHashes {
   hashRateLimitKey: (key: string) => string;
   /** A pseudonym, so that coturn can apply its quota without learning account ids. */
   deriveTurnUser: (accountId: string) => string;
+  computeCheckValue: () => string;
 }
 
 export function createKeyedHashes(phoneHashSecret: string): KeyedHashes {
@@ -31,5 +32,6 @@ export function createKeyedHashes(phoneHashSecret: string): KeyedHashes {
     hashCode: (accountId, code) => computeHmac('one-time-code', accountId + code),
     hashRateLimitKey: (key) => computeHmac('rate-limit', key),
     deriveTurnUser: (accountId) => computeHmac('turn-user', accountId),
+    computeCheckValue: () => computeHmac('secret-check', ''),
   };
 }

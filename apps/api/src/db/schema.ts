@@ -150,3 +150,9 @@ export const rateLimits = pgTable('rate_limits', {
   points: integer().notNull().default(0),
   expire: bigint(AS_NUMBER),
 });
+
+/** Keyed hashes that identify the secrets with which this database was written. */
+export const secretChecks = pgTable('secret_checks', {
+  settingName: text().primaryKey(),
+  checkValue: hex().notNull(),
+});
