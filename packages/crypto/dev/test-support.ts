@@ -4,6 +4,8 @@ import { createCryptoPrimitives, DecryptionError, type DecryptionFailureReason }
 import type { TestDevice } from './test-devices';
 
 export const PROPERTY_SEED = 1;
+export const SMALL_ORDER_KEY = new Uint8Array(32);
+export const UNREDUCED_PQ_KEY = new Uint8Array(1568).fill(0xff);
 
 export const primitives = createCryptoPrimitives(nodeCrypto);
 

@@ -2,7 +2,13 @@ import { hex } from '@scure/base';
 import { describe, expect, it } from 'vitest';
 
 import { createTestDevice } from '../../dev/test-devices';
-import { corruptByte, corruptPrivateKey, primitives } from '../../dev/test-support';
+import {
+  corruptByte,
+  corruptPrivateKey,
+  primitives,
+  SMALL_ORDER_KEY,
+  UNREDUCED_PQ_KEY,
+} from '../../dev/test-support';
 import { KeyExchangeError } from '../errors';
 import {
   acceptCallAnswer,
@@ -62,8 +68,8 @@ describe('a completed exchange', () => {
 
 describe('createCallAnswer', () => {
   it.each([
-    ['an X25519 key of small order', { agreementPublicKey: new Uint8Array(32) }],
-    ['an ML-KEM key out of range', { pqPublicKey: new Uint8Array(1568).fill(0xff) }],
+    ['an X25519 key of small order', { agreementPublicKey: SMALL_ORDER_KEY }],
+    ['an ML-KEM key out of range', { pqPublicKey: UNREDUCED_PQ_KEY }],
     ['a truncated ciphertext', { identityCiphertext: new Uint8Array(5) }],
   ])('rejects an offer with %s', (_case, changes) => {
     const offer = { ...createCallOffer(primitives, offererContext, '').offer, ...changes };

@@ -1,6 +1,6 @@
 // X25519 (RFC 7748), ML-KEM-1024 (FIPS 203), and hybrid key pairs that hold one key of each.
 import { x25519 } from '@noble/curves/ed25519.js';
-import { clean } from '@noble/hashes/utils.js';
+import { clean, createView } from '@noble/hashes/utils.js';
 import { ml_kem1024 } from '@noble/post-quantum/ml-kem.js';
 
 import { KeyExchangeError } from '../errors';
@@ -11,6 +11,8 @@ export const PQ_SEED_BYTES = 64;
 export const PQ_PUBLIC_KEY_BYTES = 1568;
 export const PQ_CIPHERTEXT_BYTES = 1568;
 const PQ_RANDOMNESS_BYTES = 32;
+const PQ_COEFFICIENT_BYTES = 1536;
+const PQ_MODULUS = 3329;
 
 export interface HybridPublicKey {
   agreementPublicKey: Uint8Array;
@@ -45,9 +47,27 @@ export function computeAgreementSecret(privateKey: Uint8Array, publicKey: Uint8A
   }
 }
 
+/** For a key that is stored before its first use. noble checks a key only in an agreement. */
+export function assertAgreementPublicKey(publicKey: Uint8Array): void {
+  computeAgreementSecret(new Uint8Array(AGREEMENT_KEY_BYTES), publicKey);
+}
+
 export function derivePqKeyPair(seed: Uint8Array): KeyPair {
   const { publicKey, secretKey } = ml_kem1024.keygen(seed);
   return { publicKey, privateKey: secretKey };
+}
+
+/** The modulus check of FIPS 203, section 7.2, for a key that is stored before its first use. */
+export function assertPqPublicKey(publicKey: Uint8Array): void {
+  const view = createView(publicKey);
+  // Three bytes hold two 12-bit coefficients, little-endian.
+  for (let offset = 0; offset < PQ_COEFFICIENT_BYTES; offset += 3) {
+    const first = view.getUint16(offset, true) & 0xfff;
+    const second = view.getUint16(offset + 1, true) >>> 4;
+    if (first >= PQ_MODULUS || second >= PQ_MODULUS) {
+      throw new KeyExchangeError(`ML-KEM public key has an unreduced coefficient at ${offset}`);
+    }
+  }
 }
 
 /** @throws KeyExchangeError if `publicKey` fails the input checks of FIPS 203, section 7.2. */

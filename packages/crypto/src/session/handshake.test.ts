@@ -9,6 +9,8 @@ import {
   getFailureReason,
   primitives,
   PROPERTY_SEED,
+  SMALL_ORDER_KEY,
+  UNREDUCED_PQ_KEY,
 } from '../../dev/test-support';
 import { KeyExchangeError } from '../errors';
 import { AGREEMENT_KEY_BYTES } from '../primitives/key-agreement';
@@ -130,11 +132,21 @@ describe('acceptSession', () => {
     expect(getFailureReason(() => acceptEnvelope(envelope, { [name]: null }))).toBe('missingKey');
   });
 
-  it('reports an ephemeral key of small order', () => {
+  it.each([
+    ['ephemeral key', { ephemeralPublicKey: SMALL_ORDER_KEY }],
+    [
+      'X25519 ratchet key',
+      { ratchetPublicKey: { ...bundle.signedPrekey, agreementPublicKey: SMALL_ORDER_KEY } },
+    ],
+    [
+      'ML-KEM ratchet key',
+      { ratchetPublicKey: { ...bundle.signedPrekey, pqPublicKey: UNREDUCED_PQ_KEY } },
+    ],
+  ])('reports an invalid %s', (_key, changes) => {
     const { handshake, ...header } = parseHeader(envelope.ciphertext);
     const ciphertext = encodeHeader({
       ...header,
-      handshake: handshake && { ...handshake, ephemeralPublicKey: new Uint8Array(32) },
+      handshake: handshake && { ...handshake, ...changes },
     });
 
     const reason = getFailureReason(() => acceptEnvelope({ ...envelope, ciphertext }));

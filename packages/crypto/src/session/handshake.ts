@@ -12,6 +12,8 @@ import {
 import { computeFingerprint, deriveDeviceId, getAgreementPublicKey } from '../identity/public-keys';
 import type { CryptoPrimitives } from '../primitives/crypto-primitives';
 import {
+  assertAgreementPublicKey,
+  assertPqPublicKey,
   computeAgreementSecret,
   decapsulateSecret,
   derivePqKeyPair,
@@ -129,6 +131,9 @@ export function createResponderSession(
   if (!context.signedPrekey || usesOneTimePrekey !== (context.oneTimePrekey !== null)) {
     throw new DecryptionError('missingKey', 'a prekey that the handshake names is not stored');
   }
+  // An invalid ratchet key would leave a session that can never send.
+  assertAgreementPublicKey(handshake.ratchetPublicKey.agreementPublicKey);
+  assertPqPublicKey(handshake.ratchetPublicKey.pqPublicKey);
   const signedPrekey = decodePrivatePrekey(context.signedPrekey);
   const oneTimePrekey = context.oneTimePrekey && decodePrivatePrekey(context.oneTimePrekey);
 

@@ -26,7 +26,7 @@ export interface RatchetStep {
 }
 
 export interface Handshake {
-  /** The initiator's account. Only a claim until `acceptSession` returns. */
+  /** The initiator's claim of its account, in whose device list the responder looks it up. */
   readonly accountId: string;
   readonly signedPrekeyId: number;
   readonly oneTimePrekeyId: number | null;

@@ -2,7 +2,13 @@ import { assert, beforeEach, describe, expect, it } from 'vitest';
 
 import { establishTestSessions } from '../../dev/test-devices';
 import { createTestEndpoint, type TestEndpoint } from '../../dev/test-endpoint';
-import { corruptByte, getFailureReason, primitives } from '../../dev/test-support';
+import {
+  corruptByte,
+  getFailureReason,
+  primitives,
+  SMALL_ORDER_KEY,
+  UNREDUCED_PQ_KEY,
+} from '../../dev/test-support';
 import type { Envelope } from './envelope';
 import { encodeHeader, parseHeader, type EnvelopeHeader } from './header';
 import {
@@ -152,6 +158,19 @@ describe('skipped messages', () => {
 });
 
 describe('forged headers', () => {
+  it.each([
+    ['X25519', { agreementPublicKey: SMALL_ORDER_KEY }],
+    ['ML-KEM', { pqPublicKey: UNREDUCED_PQ_KEY }],
+  ])('reports a step with an invalid %s key', (_algorithm, changes) => {
+    const envelope = initiator.encryptText('', { now: STEP_INTERVAL_MS });
+    const { step } = parseHeader(envelope.ciphertext);
+    assert(step);
+    const ratchetPublicKey = { ...step.ratchetPublicKey, ...changes };
+    const forged = forgeHeader(envelope, { step: { ...step, ratchetPublicKey } });
+
+    expect(getFailureReason(() => responder.decryptText(forged))).toBe('malformedInput');
+  });
+
   it.each([
     [{ epoch: 0, index: 1 + MAX_SKIPPED_MESSAGES }, 'authenticationFailed'],
     [{ epoch: 0, index: 2 + MAX_SKIPPED_MESSAGES }, 'skipLimitExceeded'],

@@ -3,6 +3,7 @@
 import { DecryptionError } from '../errors';
 import type { CryptoPrimitives } from '../primitives/crypto-primitives';
 import {
+  assertPqPublicKey,
   computeAgreementSecret,
   decapsulateSecret,
   encapsulateSecret,
@@ -134,6 +135,7 @@ function applyPeerStep(
     const message = `header has no step that leads from epoch ${session.epoch} to ${header.epoch}`;
     throw new DecryptionError('missingKey', message);
   }
+  assertPqPublicKey(step.ratchetPublicKey.pqPublicKey);
   const { agreementPrivateKey, pqPrivateKey } = session.turn.privateKey;
   const skippedRanges = finishReceivingChain(primitives, session, header, now);
   return runInSecretScope((track) => {
