@@ -15,9 +15,11 @@ export interface DisplayedNotifications {
 export class FakeNotifications implements Notifications {
   readonly store = createStore<DisplayedNotifications>(() => ({ chats: [], call: null }));
   private actionListener: ((action: NotificationAction) => void) | null = null;
+  private launchActions: NotificationAction[] = [];
 
   pressAction(action: NotificationAction): void {
-    this.actionListener?.(action);
+    if (this.actionListener) this.actionListener(action);
+    else this.launchActions = [action];
   }
 
   showChatNotification(notification: ChatNotification): Promise<void> {
@@ -49,6 +51,7 @@ export class FakeNotifications implements Notifications {
 
   onAction(listener: (action: NotificationAction) => void): Unsubscribe {
     this.actionListener = listener;
+    this.launchActions.splice(0).forEach(listener);
     return () => {
       this.actionListener = null;
     };
