@@ -12,6 +12,8 @@ export interface Harness {
   getServer: () => TestServer;
   /** A phone with the app installed and not yet launched. */
   installTestClient: (options?: Partial<TestClientOptions>) => TestClient;
+  /** A signed-in phone, for a test without messages. It skips the slow wait for prekeys. */
+  createRegisteredClient: (options?: Partial<TestClientOptions>) => Promise<TestClient>;
   /** A signed-up, connected phone. Pass another client's `phoneE164` for a second device. */
   createTestClient: (options?: Partial<TestClientOptions>) => Promise<TestClient>;
   /** Two signed-up phones that have each other as a contact, and no session yet. */
@@ -46,6 +48,13 @@ export function setUpHarness(serverOptions?: Parameters<typeof startTestServer>[
     return client;
   }
 
+  async function createRegisteredClient(options?: Partial<TestClientOptions>): Promise<TestClient> {
+    const client = installTestClient(options);
+    await client.launchApp();
+    await client.submitCode();
+    return client;
+  }
+
   async function createTestClient(options?: Partial<TestClientOptions>): Promise<TestClient> {
     const client = installTestClient(options);
     await client.launchApp();
@@ -68,6 +77,7 @@ export function setUpHarness(serverOptions?: Parameters<typeof startTestServer>[
   return {
     getServer,
     installTestClient,
+    createRegisteredClient,
     createTestClient,
     listTestClients: () => clients,
 

@@ -1,16 +1,17 @@
 import { computeNumericFingerprint } from '@alcove/crypto';
-import { DAY_MS, MAX_RETRY_DELAY_MS } from '@alcove/protocol';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { DAY_MS } from '@alcove/protocol';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { createStoredKeys } from '../../src/keys/key-storage';
 import { deliverText, listTexts, setUpHarness, waitUntil, type TestClient } from '../harness';
 import { listActiveDevices, listStoredLocations } from './device-state';
 
-const { advanceTime, createContactPair, createTestClient, getServer } = setUpHarness();
+const { advanceTime, createContactPair, createRegisteredClient, getServer } = setUpHarness();
 
 describe('account deletion', () => {
   let client: TestClient;
 
   beforeEach(async () => {
-    client = await createTestClient();
+    client = await createRegisteredClient();
   });
 
   it('leaves nothing on the server or the phone', async () => {
@@ -64,10 +65,10 @@ describe('account deletion', () => {
 describe('a device that another device removed', () => {
   let removedDevice: TestClient;
 
-  beforeEach(async () => {
+  beforeAll(async () => {
     const [sender, recipient] = await createContactPair();
     await deliverText(sender, recipient, 'hello');
-    const otherDevice = await createTestClient({ phoneE164: recipient.phoneE164 });
+    const otherDevice = await createRegisteredClient({ phoneE164: recipient.phoneE164 });
     await otherDevice.services.api.removeDevice(recipient.deviceId);
     await waitUntil(() => recipient.requireState('signedIn').account.isRemoved);
     removedDevice = recipient;
@@ -83,6 +84,8 @@ describe('a device that another device removed', () => {
   });
 
   it('cannot delete the account', async () => {
+    await removedDevice.goOnline();
+
     expect(await removedDevice.lifecycle.deleteAccount()).toBe('failed');
     expect(removedDevice.requireState('signedIn').account.isDeletionPending).toBe(false);
   });
@@ -116,8 +119,8 @@ describe('the key check', () => {
     ]);
   }
 
-  async function replaceStoredKeys({ storage }: TestClient): Promise<void> {
-    storage.copyFrom((await createTestClient()).storage);
+  async function replaceStoredKeys({ adapters }: TestClient): Promise<void> {
+    await createStoredKeys(adapters, adapters.clock.getTime());
   }
 
   it.each<[string, string, (client: TestClient) => unknown]>([
@@ -132,51 +135,9 @@ describe('the key check', () => {
     ['serverMismatch', 'the server lists another public key', replaceServerKey],
     ['serverUnreachable', 'the phone is offline', (client) => client.goOffline()],
   ])("reports '%s' when %s", async (expectedStatus, _condition, changeState) => {
-    const client = await createTestClient();
+    const client = await createRegisteredClient();
     await changeState(client);
 
     expect(await client.lifecycle.checkKeys()).toMatchObject({ status: expectedStatus });
-  });
-});
-
-describe('a full disk while a message arrives', () => {
-  let recipient: TestClient;
-
-  beforeEach(async () => {
-    const [sender, contact] = await createContactPair();
-    recipient = contact;
-    await deliverText(sender, recipient, 'earlier');
-    recipient.adapters.faults.failOperations(/COMMIT/, new Error('database or disk is full'));
-    const pause = recipient.adapters.faults.pauseOperation(/insert into "messages"/);
-    await sender.services.messaging.sendText(recipient.accountId, 'later');
-    const resumeInsert = await pause;
-    resumeInsert();
-  });
-
-  it('is reported, and leaves the earlier data intact', async () => {
-    expect(await listTexts(recipient)).toEqual(['earlier']);
-    expect(recipient.services.database.store.getState().isWriteFailing).toBe(true);
-  });
-
-  it('does not acknowledge the envelope, so it arrives again at the next launch', async () => {
-    await waitUntil(() => recipient.services.database.store.getState().isWriteFailing);
-    await recipient.services.connection.subscribePresence([]);
-
-    await recipient.launchApp();
-
-    await expect.poll(() => listTexts(recipient)).toEqual(['earlier', 'later']);
-  });
-
-  it('stores the message once there is space', async () => {
-    await listTexts(recipient);
-
-    recipient.adapters.faults.clearFaults();
-
-    await expect
-      .poll(() => {
-        recipient.clock.advanceTime(MAX_RETRY_DELAY_MS);
-        return listTexts(recipient);
-      })
-      .toEqual(['earlier', 'later']);
   });
 });

@@ -1,6 +1,7 @@
 import { cpSync } from 'node:fs';
 import { MAX_RETRY_DELAY_MS, SECOND_MS } from '@alcove/protocol';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { readLocalAccount } from '../../src/features/auth/local-account';
 import type { WipeLocation } from '../../src/keys/wipe-steps';
 import { deliverText, listTexts, setUpHarness, waitUntil, type TestClient } from '../harness';
 import {
@@ -11,13 +12,11 @@ import {
   waitUntilStorageIdle,
 } from './device-state';
 
-const { createContactPair, createTestClient, installTestClient } = setUpHarness();
+const { createContactPair, createRegisteredClient, installTestClient } = setUpHarness();
 
 /** On iOS the caches and the temporary directory are separate. Offline, the revocation stays. */
 async function createFilledOfflineClient(): Promise<TestClient> {
-  const client = installTestClient({ operatingSystem: 'ios' });
-  await client.launchApp();
-  await client.submitCode();
+  const client = await createRegisteredClient({ operatingSystem: 'ios' });
   await client.goOffline();
   await fillStorage(client);
   return client;
@@ -36,6 +35,28 @@ describe('sign-out', () => {
 
     expect(client.state).toEqual({ status: 'wiped', reason: 'signOut', remainingLocations: [] });
     expect(listStoredLocations(client)).toEqual([getRevocationLocation(deviceId)]);
+  });
+
+  it('removes notifications and shortcuts, also with no services running', async () => {
+    const client = installTestClient();
+    await client.launchApp();
+    const { assistantShortcuts, localNotifications } = client.adapters;
+    await localNotifications.showChatNotification({ conversationId: '1', title: 'New message' });
+    await assistantShortcuts.setContacts([{ accountId: '1', displayName: 'Contact' }]);
+
+    await client.lifecycle.eraseDevice();
+
+    expect(await localNotifications.hasNotifications()).toBe(false);
+    expect(await assistantShortcuts.hasContacts()).toBe(false);
+  });
+
+  it('closes the database that the services hold', async () => {
+    const client = await createRegisteredClient();
+    const { database } = client.services;
+
+    await client.lifecycle.signOut();
+
+    await expect(readLocalAccount(database)).rejects.toThrow();
   });
 
   it('joins a wipe that is already running', async () => {
@@ -84,7 +105,8 @@ describe('sign-out', () => {
   });
 
   it('continues after 2 seconds when a service does not finish disposing', async () => {
-    const client = await createTestClient();
+    const client = await createRegisteredClient();
+    await client.waitUntilConnected();
     const { services } = client;
     const pause = new Promise<void>((onDispose) => {
       Object.assign(services, {
@@ -107,7 +129,12 @@ describe('sign-out', () => {
     const pause = faults.pauseOperation(/insert into "messages"/);
     await sender.services.messaging.sendText(recipient.accountId, 'hello');
     const resumeDecryption = await pause;
-    await recipient.lifecycle.signOut();
+    void recipient.lifecycle.signOut();
+    // Services that wait for the paused transaction run into the disposal timeout.
+    await waitUntil(() => {
+      recipient.clock.advanceTime(SECOND_MS);
+      return recipient.state.status === 'wiped';
+    });
     await waitUntilStorageEmpty(recipient);
 
     resumeDecryption();
@@ -136,14 +163,20 @@ describe('sign-out', () => {
 });
 
 describe('the revocation', () => {
+  let observer: TestClient;
+
+  beforeAll(async () => {
+    observer = await createRegisteredClient();
+  });
+
   it('removes the device from the server at once when online', async () => {
-    const [client, contact] = await createContactPair();
+    const client = await createRegisteredClient();
     const { accountId } = client;
 
     await client.lifecycle.signOut();
 
     await waitUntilStorageEmpty(client);
-    expect(await listActiveDevices(contact, accountId)).toEqual([]);
+    expect(await listActiveDevices(observer, accountId)).toEqual([]);
   });
 
   it.each<[string, (client: TestClient) => unknown]>([
@@ -151,7 +184,7 @@ describe('the revocation', () => {
     ['after the backoff', (client) => client.clock.advanceTime(MAX_RETRY_DELAY_MS)],
     ['when the app becomes active', (client) => client.adapters.appState.setStatus('active')],
   ])('of an offline sign-out is sent %s', async (_occasion, triggerRetry) => {
-    const [client, contact] = await createContactPair();
+    const client = await createRegisteredClient();
     const { accountId } = client;
     await client.goOffline();
     await client.lifecycle.signOut();
@@ -161,7 +194,7 @@ describe('the revocation', () => {
 
     await triggerRetry(client);
 
-    await expect.poll(() => listActiveDevices(contact, accountId)).toEqual([]);
+    await expect.poll(() => listActiveDevices(observer, accountId)).toEqual([]);
   });
 });
 

@@ -5,7 +5,7 @@ import { listActiveDevices } from './device-state';
 
 const REGISTRATION_REQUEST = /^POST \/devices /;
 
-const { advanceTime, createTestClient, getServer, installTestClient } = setUpHarness();
+const { advanceTime, createRegisteredClient, getServer, installTestClient } = setUpHarness();
 
 describe('sign-up', () => {
   let client: TestClient;
@@ -100,10 +100,10 @@ describe('sign-up', () => {
 
     it('keeps the keys when the server refuses them as removed', async () => {
       const { deviceId, phoneE164 } = client;
-      const otherDevice = await createTestClient({ phoneE164 });
+      const otherDevice = await createRegisteredClient({ phoneE164 });
       await otherDevice.services.api.removeDevice(deviceId);
 
-      const result = await enterCode();
+      const result = await client.submitCode();
 
       expect(result).toEqual({ status: 'deviceRejected' });
       expect(client.deviceId).toBe(deviceId);

@@ -5,7 +5,7 @@ import { getStoragePaths } from '../../src/keys/storage-paths';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
 import { fillStorage, listActiveDevices, listStoredLocations } from './device-state';
 
-const { createTestClient, installTestClient } = setUpHarness();
+const { createRegisteredClient, installTestClient } = setUpHarness();
 
 function failReadBack({ faults }: FakeAdapters): void {
   faults.failOperations(/^keychain\.read/);
@@ -44,7 +44,7 @@ describe('start-up', () => {
   });
 
   it('leaves the locked state when the app becomes active', async () => {
-    const client = await createTestClient({ operatingSystem: 'ios' });
+    const client = await createRegisteredClient({ operatingSystem: 'ios' });
     await client.launchApp(({ keychain, appState }) => {
       keychain.isLocked = true;
       appState.setStatus('background');
@@ -58,7 +58,7 @@ describe('start-up', () => {
   });
 
   it('empties the temporary directory', async () => {
-    const client = await createTestClient({ operatingSystem: 'ios' });
+    const client = await createRegisteredClient({ operatingSystem: 'ios' });
     await fillStorage(client);
 
     await client.launchApp();
@@ -68,7 +68,7 @@ describe('start-up', () => {
   });
 
   it('does not start the account with default settings when the saved ones cannot be read', async () => {
-    const client = await createTestClient();
+    const client = await createRegisteredClient();
 
     await client.launchApp(({ faults }) => faults.failOperations(/^asyncStorage\.read settings/));
 
@@ -76,7 +76,7 @@ describe('start-up', () => {
   });
 
   it('does not revoke the original phone when its AsyncStorage is restored on another', async () => {
-    const original = await createTestClient();
+    const original = await createRegisteredClient();
     const restored = installTestClient({ phoneE164: original.phoneE164 });
     for (const [key, value] of original.storage.asyncStorageItems) {
       restored.storage.asyncStorageItems.set(key, value);
@@ -101,7 +101,7 @@ describe('an unreadable phone', () => {
       ({ adapters }) => truncateSync(getStoragePaths(adapters.fileSystem).database, 100),
     ],
   ])('is erased and revoked on request when %s', async (_condition, damageStorage) => {
-    const client = await createTestClient();
+    const client = await createRegisteredClient();
     await client.launchApp(() => damageStorage(client));
     client.requireState('unreadable');
 
