@@ -10,7 +10,7 @@ import { Text } from './Text';
 type AvatarSize = keyof typeof avatarSizes;
 
 const INITIALS_VARIANTS: Record<AvatarSize, TextVariant> = {
-  small: 'labelMedium',
+  small: 'captionBold',
   regular: 'titleSmall',
   medium: 'titleLarge',
   large: 'headlineSmall',

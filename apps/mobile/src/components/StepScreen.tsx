@@ -43,6 +43,6 @@ export function StepScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { height: sizes.header, justifyContent: 'flex-end', paddingHorizontal: spacing.sm },
+  header: { height: sizes.header, justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
   introduction: { gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xxl },
 });

@@ -42,7 +42,5 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: sizes.touchTarget,
     padding: 0,
     color: colors.textPrimary,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -41,9 +41,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 const useStyles = createStylesHook((colors) => ({
   toast: {
     position: 'absolute',
-    top: sizes.header + spacing.sm,
-    left: spacing.lg,
-    right: spacing.lg,
+    top: sizes.header,
+    width: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     backgroundColor: colors.textPrimary,

@@ -5,7 +5,7 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Users from 'lucide-react-native/icons/users';
+import UsersCollaboration from 'lucide-react-native/icons/users-collaboration';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
@@ -40,7 +40,11 @@ export function TabNavigator(): ReactElement {
       }}
     >
       <Tab.Screen name="Chats" component={ChatsScreen} options={createTabOptions(MessageSquare)} />
-      <Tab.Screen name="Contacts" component={ContactsScreen} options={createTabOptions(Users)} />
+      <Tab.Screen
+        name="Contacts"
+        component={ContactsScreen}
+        options={createTabOptions(UsersCollaboration)}
+      />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

@@ -76,12 +76,14 @@ export const typography = {
   titleLarge: createTextStyle('semiBold', 22, 28, -0.02),
   titleMedium: createTextStyle('medium', 17, 24),
   titleSmall: createTextStyle('semiBold', 15, 20),
+  subtitle: createTextStyle('regular', 17, 24),
   bodyLarge: createTextStyle('regular', 15, 20),
   bodySmall: createTextStyle('regular', 13, 19),
   labelLarge: createTextStyle('medium', 15, 20),
   labelMedium: createTextStyle('semiBold', 13, 19),
   labelSmall: { ...createTextStyle('medium', 11, 16, 0.16), textTransform: 'uppercase' },
   caption: createTextStyle('regular', 11, 16),
+  captionBold: createTextStyle('semiBold', 11, 16),
   digits: { ...createTextStyle('medium', 17, 28, 0.08), fontVariant: ['tabular-nums'] },
 } satisfies Record<string, TextStyle>;
 
@@ -112,7 +114,7 @@ export const sizes = {
   touchTarget: 44,
   button: 48,
   header: 56,
-  tabBar: 56,
+  tabBar: 52,
   settingsRow: 56,
   codeBox: 60,
   callControl: 64,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { NoticeCard } from '../../components/NoticeCard';
+import { ShrinkableView } from '../../components/ShrinkableView';
 import type { Conversation } from '../../features/messaging/conversation-queries';
 import { useAccount } from '../../store/account-context';
 import { AccountNotice } from '../status/AccountNotice';
@@ -10,19 +11,30 @@ import { getDirectContact } from './direct-contact';
 /** The composer, or the reason why nothing can be sent. */
 export function ChatFooter({ conversation }: { conversation: Conversation }): ReactElement {
   const { isRemoved } = useAccount();
-  const contact = getDirectContact(conversation);
-  const changedMember = conversation.members.find(
-    (member) => !member.isBlocked && member.unacceptedFingerprints.length > 0,
-  );
+  const restriction = isRemoved ? <AccountNotice /> : renderRestriction(conversation);
+  if (restriction) return <ShrinkableView>{restriction}</ShrinkableView>;
 
-  if (isRemoved) return <AccountNotice />;
-  if (conversation.hasLeft) return <NoticeCard message="You left this group." />;
-  if (contact?.isBlocked) return <BlockedContactCard contact={contact} />;
-  if (changedMember) return <KeyChangeCard contact={changedMember} />;
+  const contact = getDirectContact(conversation);
   return (
     <>
-      {contact && !contact.isSaved && <UnknownSenderCard contact={contact} />}
+      {contact && !contact.isSaved && (
+        <ShrinkableView>
+          <UnknownSenderCard contact={contact} />
+        </ShrinkableView>
+      )}
       <Composer conversation={conversation} />
     </>
   );
+}
+
+function renderRestriction(conversation: Conversation): ReactElement | undefined {
+  if (conversation.hasLeft) return <NoticeCard message="You left this group." />;
+
+  const contact = getDirectContact(conversation);
+  if (contact?.isBlocked) return <BlockedContactCard contact={contact} />;
+
+  const changedMember = conversation.members.find(
+    (member) => !member.isBlocked && member.unacceptedFingerprints.length > 0,
+  );
+  return changedMember && <KeyChangeCard contact={changedMember} />;
 }

@@ -42,7 +42,7 @@ export function UnknownSenderCard({ contact }: ContactCardProps): ReactElement {
   return (
     <NoticeCard
       title="Not in your contacts"
-      message={`They chose this name themselves. Their number ${numberStatus}.`}
+      message={`Their number ${numberStatus}. They chose the name themselves.`}
     >
       <ButtonRow>
         <Button variant="danger" label="Block" onPress={() => setBlocked(accountId, true)} />

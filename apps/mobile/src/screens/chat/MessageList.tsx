@@ -1,12 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
 import { Spinner } from '../../components/Progress';
 import type { Message } from '../../database/schema/messages';
 import type { Conversation } from '../../features/messaging/conversation-queries';
 import { useCurrentTime } from '../../store/use-current-time';
 import { spacing } from '../../theme';
-import { EncryptionLabel } from './EncryptionLabel';
 import { listMessageItems, type MessageItem } from './message-items';
 import { MessageRow } from './MessageRow';
 import { MessageSheet } from './MessageSheet';
@@ -32,6 +32,14 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   }, [lastSentSequence]);
 
   if (!page) return <Spinner />;
+  if (!lastMessage) {
+    return (
+      <EmptyState
+        title="No messages yet"
+        message="Everything in this chat is end-to-end encrypted."
+      />
+    );
+  }
   return (
     <>
       <FlashList
@@ -44,7 +52,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
         renderItem={({ item }) => (
           <MessageRow {...item} conversation={conversation} onSelect={setSelectedMessage} />
         )}
-        ListHeaderComponent={page.hasOlderMessages ? <Spinner /> : <EncryptionLabel />}
+        ListHeaderComponent={page.hasOlderMessages ? <Spinner /> : null}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}

@@ -5,6 +5,7 @@ import type { Message } from '../../database/schema/messages';
 import type { Conversation } from '../../features/messaging/conversation-queries';
 import { spacing } from '../../theme';
 import { DeliveryProblem } from './DeliveryProblem';
+import { EncryptionLabel } from './EncryptionLabel';
 import type { MessageItem } from './message-items';
 import { MessageBubble } from './MessageBubble';
 import { NoticeLine } from './NoticeLine';
@@ -16,12 +17,14 @@ interface MessageRowProps extends MessageItem {
 
 export function MessageRow({
   message,
+  isFirstOfConversation,
   dayLabel,
   conversation,
   onSelect,
 }: MessageRowProps): ReactElement {
   return (
     <View role="listitem" style={styles.row}>
+      {isFirstOfConversation && <EncryptionLabel />}
       {dayLabel !== null && (
         <Text
           role="heading"

@@ -5,6 +5,7 @@ import type { MessagePage } from '../../features/messaging/conversation-queries'
 
 export interface MessageItem {
   message: Message;
+  isFirstOfConversation: boolean;
   /** Set on the first message of each day. */
   dayLabel: string | null;
 }
@@ -15,9 +16,11 @@ export function listMessageItems(
 ): MessageItem[] {
   return messages.map((message, index) => {
     const previous = messages[index - 1];
+    const isFirstOfConversation = index === 0 && !hasOlderMessages;
     const isFirstOfDay = previous
       ? !isSameDay(previous.createdAt, message.createdAt)
-      : !hasOlderMessages;
-    return { message, dayLabel: isFirstOfDay ? formatDay(message.createdAt, now) : null };
+      : isFirstOfConversation;
+    const dayLabel = isFirstOfDay ? formatDay(message.createdAt, now) : null;
+    return { message, isFirstOfConversation, dayLabel };
   });
 }

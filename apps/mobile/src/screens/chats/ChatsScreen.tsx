@@ -5,6 +5,7 @@ import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
+import { ShrinkableView } from '../../components/ShrinkableView';
 import type { Conversation } from '../../features/messaging/conversation-queries';
 import { useMainNavigation } from '../../navigation/routes';
 import { useServices } from '../../store/account-context';
@@ -36,7 +37,9 @@ export function ChatsScreen(): ReactElement {
       }
     >
       <StatusBanners />
-      <AccountNotice />
+      <ShrinkableView>
+        <AccountNotice />
+      </ShrinkableView>
       <RowList
         data={summaries}
         keyExtractor={(conversation) => conversation.id}

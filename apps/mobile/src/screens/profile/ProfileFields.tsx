@@ -19,7 +19,7 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
         autoComplete="name"
         enterKeyHint="done"
         value={form.name}
-        hint="Encrypted, and shown only to people you message or call."
+        hint="Only people you message or call see it."
         error={form.error}
         onChangeText={form.changeName}
         onSubmitEditing={form.saveProfile}

@@ -23,8 +23,14 @@ export function SettingsScreen(): ReactElement {
   const closeConfirmation = (): void => setConfirmation(null);
 
   return (
-    <Screen header={<TabHeader title="Settings" />}>
-      <StatusBanners />
+    <Screen
+      header={
+        <>
+          <TabHeader title="Settings" />
+          <StatusBanners />
+        </>
+      }
+    >
       <AccountNotice />
       <ProfileRow />
       <BackgroundDeliveryNotice />

@@ -35,7 +35,7 @@ export function WelcomeScreen({ navigation }: SignUpScreenProps<'Welcome'>): Rea
       <Heading variant="displayLarge" maxFontSizeMultiplier={maxFontScales.fixedBox}>
         Alcove
       </Heading>
-      <Text variant="titleMedium" color="textSecondary" align="center">
+      <Text variant="subtitle" color="textSecondary" align="center">
         {'Calls and messages that\nonly your phones can open.'}
       </Text>
     </Screen>
