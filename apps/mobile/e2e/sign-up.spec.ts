@@ -1,0 +1,71 @@
+import { MAX_CODE_ATTEMPTS } from '@alcove/protocol';
+import { expect, test } from './support/fixtures';
+import { fillField, pressButton, requestCode } from './support/flows';
+
+const PHONE_E164 = '+12025550101';
+
+test('a valid code leads through Profile setup to an empty Chats list', async ({
+  openDevice,
+  server,
+}) => {
+  const device = await openDevice();
+  const { page } = device;
+
+  await fillField(device, 'Code', await requestCode(device, server, PHONE_E164));
+  await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
+
+  await test.step('an invisible name is refused', async () => {
+    await fillField(device, 'Display name', '\u200C');
+    await pressButton(device, 'Continue');
+    await expect(page.getByRole('alert')).toHaveText('Enter a name.');
+  });
+
+  await fillField(device, 'Display name', 'New User');
+  await pressButton(device, 'Continue');
+  await expect(page.getByRole('heading', { name: 'Start a conversation' })).toBeVisible();
+});
+
+test('an unreachable server keeps the number and the code', async ({ openDevice, server }) => {
+  const device = await openDevice();
+  const { page } = device;
+  await pressButton(device, 'Continue with phone number');
+  await pressButton(device, /Country code/);
+  await page.getByRole('searchbox').fill('united king');
+  await pressButton(device, /United Kingdom/);
+
+  await test.step('the number', async () => {
+    await server.stopServer();
+    await fillField(device, 'Phone number', '020 7946 0123');
+    await pressButton(device, 'Send code');
+    await expect(page.getByRole('alert')).toContainText('No connection');
+
+    await server.restartServer();
+    await pressButton(device, 'Send code');
+    await expect(page.getByText('Sent to +44 20 7946 0123')).toBeVisible();
+  });
+
+  await test.step('the code', async () => {
+    await server.stopServer();
+    await fillField(device, 'Code', server.getLastCode('+442079460123'));
+    await expect(page.getByRole('alert')).toContainText('No connection');
+
+    await server.restartServer();
+    await pressButton(device, 'Try again');
+    await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
+  });
+});
+
+test('wrong codes count down to a 10-minute lockout', async ({ openDevice, server }) => {
+  const device = await openDevice();
+  const code = await requestCode(device, server, PHONE_E164);
+  const wrongCode = code === '000000' ? '111111' : '000000';
+  const error = device.page.getByRole('alert');
+
+  for (let attemptsLeft = MAX_CODE_ATTEMPTS - 1; attemptsLeft > 0; attemptsLeft -= 1) {
+    await fillField(device, 'Code', wrongCode);
+    await expect(error).toContainText(`That code didn’t match. ${attemptsLeft} attempt`);
+  }
+  await fillField(device, 'Code', wrongCode);
+
+  await expect(error).toHaveText('Too many attempts. Try again in 10 minutes.');
+});
