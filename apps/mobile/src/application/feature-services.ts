@@ -17,6 +17,10 @@ import {
   createShortcutService,
   type ShortcutService,
 } from '../features/shortcuts/shortcut-service';
+import {
+  createVoiceVerificationService,
+  type VoiceVerificationService,
+} from '../features/voice-verification/voice-verification-service';
 import type { AccountContext, CoreServices } from './core-services';
 
 export interface FeatureServices {
@@ -27,6 +31,7 @@ export interface FeatureServices {
   location: LocationService;
   notifications: NotificationService;
   shortcuts: ShortcutService;
+  voiceVerification: VoiceVerificationService;
 }
 
 export function createFeatureServices(context: AccountContext & CoreServices): FeatureServices {
@@ -43,5 +48,6 @@ export function createFeatureServices(context: AccountContext & CoreServices): F
     notifications,
     location: createLocationService({ ...context, messaging }),
     shortcuts: createShortcutService(context),
+    voiceVerification: createVoiceVerificationService(context),
   };
 }
