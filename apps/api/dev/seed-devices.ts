@@ -26,14 +26,12 @@ async function insertDevices(database: Queryable, seeded: SeededDevice[]): Promi
   await database
     .insert(devices)
     .values(seeded.map(({ accountId, deviceId }) => ({ id: deviceId, accountId, ...columns })));
-  await database
-    .insert(sessionTokens)
-    .values(
-      seeded.map(({ sessionToken, ...ids }) => ({
-        tokenHash: hashSessionToken(primitives, sessionToken),
-        ...ids,
-      })),
-    );
+  await database.insert(sessionTokens).values(
+    seeded.map(({ sessionToken, ...ids }) => ({
+      tokenHash: hashSessionToken(primitives, sessionToken),
+      ...ids,
+    })),
+  );
 }
 
 /** Writes signed-in devices with placeholder keys, for load that needs no encryption. */
