@@ -45,7 +45,7 @@ describe('deriveSas', () => {
     );
   });
 
-  it.each(listVariants(committer))('rejects a %s changed after the commitment', (_field, peer) => {
+  it.each(listVariants(committer))('rejects a reveal with another %s', (_field, peer) => {
     expect(() => deriveSas(primitives, { local: responder, peer, commitment })).toThrow(
       'revealed input does not match the commitment',
     );

@@ -31,8 +31,8 @@ function loadParty(stored: typeof fixture.initiator): LocalParty {
   return { accountId: stored.accountId, identity };
 }
 
-function acceptHandshake(envelope: Envelope): string {
-  const { plaintext } = acceptSession(primitives, {
+function acceptHandshake(envelope: Envelope): { endpoint: TestEndpoint; text: string } {
+  const { session, plaintext } = acceptSession(primitives, {
     local: loadParty(fixture.responder),
     peer: getPublicParty(loadParty(fixture.initiator)),
     signedPrekey: base64.decode(fixture.signedPrekey),
@@ -40,7 +40,7 @@ function acceptHandshake(envelope: Envelope): string {
     envelope,
     now: 0,
   });
-  return utf8.encode(plaintext);
+  return { endpoint: createTestEndpoint(session), text: utf8.encode(plaintext) };
 }
 
 describe('deserializeSession', () => {
@@ -62,7 +62,21 @@ describe('deserializeSession', () => {
 
 describe('format version 1', () => {
   it('accepts a queued handshake with stored prekeys', () => {
-    expect(acceptHandshake(loadEnvelope('handshake'))).toBe('handshake');
+    expect(acceptHandshake(loadEnvelope('handshake')).text).toBe('handshake');
+  });
+
+  it("derives the stored initiator's root key from its queued handshake", () => {
+    const { endpoint } = acceptHandshake(loadEnvelope('handshake'));
+
+    expect(endpoint.getSession().rootKey).toEqual(loadEndpoint('initiator').getSession().rootKey);
+  });
+
+  it('derives the recorded root key from a queued step', () => {
+    const endpoint = loadEndpoint('responder');
+
+    endpoint.decryptText(loadEnvelope('step'));
+
+    expect(base64.encode(endpoint.getSession().rootKey)).toBe(fixture.rootKeyAfterStep);
   });
 
   it.each(['skipped', 'next', 'step'] as const)(
@@ -73,7 +87,7 @@ describe('format version 1', () => {
   );
 
   it('repeats the handshake of a stored session', () => {
-    expect(acceptHandshake(loadEndpoint('initiator').encryptText('hello'))).toBe('hello');
+    expect(acceptHandshake(loadEndpoint('initiator').encryptText('hello')).text).toBe('hello');
   });
 
   it('repeats the step of a stored session', () => {
