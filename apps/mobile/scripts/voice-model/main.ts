@@ -13,7 +13,7 @@ import { decodeChapter, listChapters } from './speech-corpus';
 
 const SEED = 1;
 const OUTPUT_URL = new URL(
-  '../../src/features/voice-verification/recognition/background-model.json',
+  '../../src/features/voice-verification/recognition/model-parameters.json',
   import.meta.url,
 );
 

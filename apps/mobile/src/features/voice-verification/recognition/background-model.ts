@@ -1,5 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import encodedModel from './background-model.json';
+import encodedModel from './model-parameters.json';
 import { mapInSteps, type Computation } from './computation';
 import { createGaussian, type Gaussian } from './gaussian-mixture';
 import { decodeDirection, type Direction } from './vectors';
