@@ -44,6 +44,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    marginBottom: sizes.border,
     paddingHorizontal: spacing.md,
     backgroundColor: colors.surface,
     borderLeftWidth: sizes.stripe,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStylesHook, maxFontScales, sizes, spacing } from '../theme';
+import { createStylesHook, sizes, spacing } from '../theme';
 import { Text } from './Text';
 
 interface CodeBoxesProps {
@@ -41,12 +41,7 @@ export function CodeBoxes({
             index === activeIndex && styles.activeBox,
           ]}
         >
-          <Text
-            variant={isLarge ? 'displaySmall' : 'headlineSmall'}
-            maxFontSizeMultiplier={maxFontScales.fixedBox}
-          >
-            {digit}
-          </Text>
+          <Text variant={isLarge ? 'displaySmall' : 'headlineSmall'}>{digit}</Text>
         </View>
       ))}
     </View>

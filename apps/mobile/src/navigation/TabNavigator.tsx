@@ -5,7 +5,7 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import UsersCollaboration from 'lucide-react-native/icons/users-collaboration';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
@@ -29,6 +29,8 @@ export function TabNavigator(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
+        // The bar has a fixed height, as the system's own tab bars do.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         // The library's default weight would select another face of the family.
         tabBarLabelStyle: [typography.caption, { fontWeight: 'normal' }],
@@ -40,11 +42,7 @@ export function TabNavigator(): ReactElement {
       }}
     >
       <Tab.Screen name="Chats" component={ChatsScreen} options={createTabOptions(MessageSquare)} />
-      <Tab.Screen
-        name="Contacts"
-        component={ContactsScreen}
-        options={createTabOptions(UsersCollaboration)}
-      />
+      <Tab.Screen name="Contacts" component={ContactsScreen} options={createTabOptions(Users)} />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

@@ -134,6 +134,6 @@ export const markSizes = { regular: 48, large: 88 } as const;
 export const opacities = { pressed: 0.6, disabled: 0.4, scrim: 0.6 } as const;
 
 /** Upper bounds for the system's text size setting. */
-export const maxFontScales = { body: 2, fixedBox: 1.3 } as const;
+export const maxFontScales = { body: 2, headline: 1.3, fixedBox: 1.3 } as const;
 
 export const TRANSITION_DURATION_MS = 240;

@@ -47,9 +47,7 @@ export function PhoneNumberField({
             onPress={() => setIsPickerOpen(true)}
             style={styles.countryButton}
           >
-            <Text variant="headlineSmall" maxFontSizeMultiplier={maxFontScales.fixedBox}>
-              {callingCode}
-            </Text>
+            <Text variant="headlineSmall">{callingCode}</Text>
             <Icon icon={ChevronDown} size="medium" />
           </Touchable>
         }

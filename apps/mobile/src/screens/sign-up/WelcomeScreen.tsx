@@ -8,7 +8,7 @@ import { Mark } from '../../components/Mark';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { SignUpScreenProps } from '../../navigation/routes';
-import { maxFontScales, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 /** Shown only in the `signedOut` state, in which the keys have been stored and read back. */
 export function WelcomeScreen({ navigation }: SignUpScreenProps<'Welcome'>): ReactElement {
@@ -32,9 +32,7 @@ export function WelcomeScreen({ navigation }: SignUpScreenProps<'Welcome'>): Rea
       }
     >
       <Mark size="large" />
-      <Heading variant="displayLarge" maxFontSizeMultiplier={maxFontScales.fixedBox}>
-        Alcove
-      </Heading>
+      <Heading variant="displayLarge">Alcove</Heading>
       <Text variant="subtitle" color="textSecondary" align="center">
         {'Calls and messages that\nonly your phones can open.'}
       </Text>

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { Button } from '../../components/Button';
 import { StepScreen } from '../../components/StepScreen';
+import { isStorageFailure } from '../../database/database-error';
 import { CopyDiagnosticsButton } from '../settings/CopyDiagnosticsButton';
 import { EraseButton } from './EraseButton';
 
-/** Offers erasure too, because a damaged database can make Settings, and so sign-out, unreachable. */
-export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   return (
     <StepScreen
       overline="Unexpected problem"
@@ -14,7 +14,8 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement
       description="Alcove couldn’t show this screen. Nothing has been erased."
       footer={
         <>
-          <EraseButton />
+          {/* A damaged database can make Settings, and so sign-out, unreachable. */}
+          {isStorageFailure(error) && <EraseButton />}
           <CopyDiagnosticsButton />
           <Button label="Try again" onPress={resetErrorBoundary} />
         </>

@@ -32,7 +32,7 @@ export function WipeResultScreen({
   return (
     <StepScreen
       overline={OVERLINES[reason]}
-      title={isComplete ? 'Erased from\nthis phone.' : 'Some data is\nstill here.'}
+      title={isComplete ? 'Erased from\nthis phone.' : 'Some data is still here.'}
       description="Alcove checked each item after removing it."
       footer={
         <>
