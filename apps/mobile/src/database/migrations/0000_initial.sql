@@ -7,6 +7,14 @@ CREATE TABLE `local_account` (
 	`is_deletion_pending` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `calls` (
+	`message_sequence` integer PRIMARY KEY NOT NULL,
+	`call_id` text NOT NULL,
+	`caller_id` text NOT NULL,
+	FOREIGN KEY (`message_sequence`) REFERENCES `messages`(`sequence`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `calls_caller` ON `calls` (`caller_id`,`call_id`);--> statement-breakpoint
 CREATE TABLE `contacts` (
 	`account_id` text PRIMARY KEY NOT NULL,
 	`is_saved` integer DEFAULT false NOT NULL,
