@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { SecurityBadge } from '../../components/SecurityBadge';
+import { useAnnouncement } from '../../components/use-announcement';
+import { CallPanel } from './CallPanel';
+import { ExplanationSheet } from './ExplanationSheet';
+
+const TITLE = 'Protected call';
+
+const SECTIONS = [
+  {
+    heading: 'Identity confirmed',
+    text: 'Every phone in this call proved that it holds a key you verified in person.',
+  },
+  {
+    heading: 'Double post-quantum protection',
+    text: 'One post-quantum exchange made keys for this call alone, and a second checked who is on it. A recording stays private even from a future quantum computer.',
+  },
+  {
+    heading: 'Your chat too',
+    text: 'Messages between the phones in this call are also protected by its key, until you hang up.',
+  },
+  {
+    heading: 'Details',
+    text: 'X25519 and ML-KEM-1024 agree the keys. AES-256-GCM encrypts every audio and video frame.',
+  },
+];
+
+/** The top-level badge. Render it only while the call is protected: its sheet goes with it. */
+export function ProtectionBadge(): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  useAnnouncement(TITLE);
+  return (
+    <>
+      <CallPanel
+        symbol={<SecurityBadge state="verified" size="large" />}
+        color="verified"
+        title={TITLE}
+        message="Identity and double post-quantum confirmed"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ExplanationSheet title={TITLE} sections={SECTIONS} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
