@@ -1,3 +1,4 @@
+import { createCallService, type CallService } from '../features/calls/call-service';
 import { createContactService, type ContactService } from '../features/contacts/contact-service';
 import { createLocationService, type LocationService } from '../features/location/location-service';
 import {
@@ -28,6 +29,7 @@ export interface FeatureServices {
   profile: ProfileService;
   conversations: ConversationService;
   messaging: MessagingService;
+  calls: CallService;
   location: LocationService;
   notifications: NotificationService;
   shortcuts: ShortcutService;
@@ -40,6 +42,7 @@ export function createFeatureServices(context: AccountContext & CoreServices): F
   const conversations = createConversationService(context);
   const messaging = createMessagingService({ ...context, conversations, profile });
   const notifications = createNotificationService(context);
+  const voiceVerification = createVoiceVerificationService(context);
   return {
     contacts,
     profile,
@@ -48,6 +51,13 @@ export function createFeatureServices(context: AccountContext & CoreServices): F
     notifications,
     location: createLocationService({ ...context, messaging }),
     shortcuts: createShortcutService(context),
-    voiceVerification: createVoiceVerificationService(context),
+    voiceVerification,
+    calls: createCallService({
+      ...context,
+      conversations,
+      notifications,
+      profile,
+      voiceVerification,
+    }),
   };
 }

@@ -18,6 +18,11 @@ export function createIncomingHandlers(services: CoreServices & FeatureServices)
         return services.location.handleUpdate(transaction, payload, context);
       case 'liveLocationStop':
         return services.location.handleStop(transaction, payload, context);
+      case 'callInvitation':
+      case 'missedCall':
+      case 'callMembership':
+      case 'callLink':
+        return services.calls.handlePayload(transaction, payload, context);
       case 'profile':
         return services.contacts.handleProfile(transaction, payload, context);
       case 'sessionReset':

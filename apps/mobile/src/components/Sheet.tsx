@@ -6,11 +6,12 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, opacities, spacing, TRANSITION_DURATION_MS } from '../theme';
 import { Heading } from './Heading';
 import { SheetHandle } from './SheetHandle';
+import { useBackHandler } from './use-back-handler';
 
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
 
@@ -32,16 +33,7 @@ export function Sheet(props: SheetProps): ReactElement {
     modalRef.current?.present();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackHandler(onClose);
 
   function handleDismiss(): void {
     // The library also reports the end of the closing animation that follows an unmount, by which

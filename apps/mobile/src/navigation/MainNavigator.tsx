@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { NewGroupCallScreen } from '../screens/calls/NewGroupCallScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { AddContactScreen } from '../screens/contacts/AddContactScreen';
 import { LocationMapScreen } from '../screens/location/LocationMapScreen';
@@ -24,6 +25,7 @@ export function MainNavigator(): ReactElement {
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="LocationMap" component={LocationMapScreen} />
         <Stack.Screen name="AddContact" component={AddContactScreen} />
+        <Stack.Screen name="NewGroupCall" component={NewGroupCallScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Keys" component={KeysScreen} />
         <Stack.Screen name="BlockedContacts" component={BlockedContactsScreen} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { LifecycleState } from '../application/lifecycle-state';
 import { LockScreenGate } from '../components/LockScreenGate';
+import { CallLayer } from '../screens/calls/CallLayer';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
 import { ProgressScreen } from '../screens/startup/ProgressScreen';
 import { StartupFailureScreen } from '../screens/startup/StartupFailureScreen';
@@ -35,9 +36,11 @@ function AccountScreens(): ReactElement {
   const profile = useOwnProfile();
   if (profile) {
     return (
-      <LockScreenGate>
-        <MainNavigator />
-      </LockScreenGate>
+      <CallLayer>
+        <LockScreenGate>
+          <MainNavigator />
+        </LockScreenGate>
+      </CallLayer>
     );
   }
   return (

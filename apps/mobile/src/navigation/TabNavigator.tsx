@@ -4,11 +4,13 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import Phone from 'lucide-react-native/icons/phone';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
+import { CallsScreen } from '../screens/calls/CallsScreen';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { ContactsScreen } from '../screens/contacts/ContactsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -42,6 +44,7 @@ export function TabNavigator(): ReactElement {
       }}
     >
       <Tab.Screen name="Chats" component={ChatsScreen} options={createTabOptions(MessageSquare)} />
+      <Tab.Screen name="Calls" component={CallsScreen} options={createTabOptions(Phone)} />
       <Tab.Screen name="Contacts" component={ContactsScreen} options={createTabOptions(Users)} />
       <Tab.Screen
         name="Settings"

@@ -13,6 +13,7 @@ export type SignUpParamList = {
 
 export type TabParamList = {
   Chats: undefined;
+  Calls: undefined;
   Contacts: undefined;
   Settings: undefined;
 };
@@ -24,6 +25,7 @@ export type MainParamList = {
   /** A live location moves on from `position`. */
   LocationMap: { messageSequence: number; position: Position; senderName: string };
   AddContact: undefined;
+  NewGroupCall: undefined;
   EditProfile: undefined;
   Keys: undefined;
   BlockedContacts: undefined;

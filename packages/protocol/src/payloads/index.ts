@@ -1,4 +1,5 @@
 export * from './attachments';
+export * from './calls';
 export * from './delivery';
 export * from './location';
 export * from './messaging';

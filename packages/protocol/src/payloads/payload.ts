@@ -1,6 +1,7 @@
 import { decode, encode } from '@msgpack/msgpack';
 import { z } from 'zod';
 import { randomIdSchema } from '../ids';
+import { callPayloadSchema } from './calls';
 import { deliveryPayloadSchema } from './delivery';
 import { locationPayloadSchema } from './location';
 import { messagingPayloadSchema } from './messaging';
@@ -10,6 +11,7 @@ import { profilePayloadSchema } from './profile';
 const DECODER_LIMITS = { maxArrayLength: 256, maxMapLength: 64 };
 
 const payloadSchema = z.discriminatedUnion('kind', [
+  callPayloadSchema,
   deliveryPayloadSchema,
   locationPayloadSchema,
   messagingPayloadSchema,

@@ -2,16 +2,18 @@ import type { MessageContent } from '@alcove/protocol';
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { messagePack } from '../columns';
+import type { CallRecord } from './calls';
 import { accounts } from './devices';
 
 /** A line that this device adds to a chat. The row's `senderId` is the person it is about. */
 export interface Notice {
   kind: 'notice';
-  notice: 'keyChanged' | 'newDevice' | 'undecryptable' | 'verified' | 'memberLeft';
+  notice:
+    'keyChanged' | 'newDevice' | 'undecryptable' | 'verified' | 'firstCallConfirmed' | 'memberLeft';
 }
 
 /** Content that is stored in a chat and never sent. */
-export type LocalContent = Notice;
+export type LocalContent = Notice | CallRecord;
 
 export const conversations = sqliteTable(
   'conversations',

@@ -35,6 +35,7 @@ interface LocalMessage {
   senderId: string;
   content: LocalContent;
   isUnread?: boolean;
+  createdAt?: number;
 }
 
 /** A direct conversation's id is the other person's account id. */
@@ -59,7 +60,8 @@ export interface ConversationService {
     memberIds: string[],
     senderId: string,
   ) => Promise<StoredConversation | undefined>;
-  addLocalMessage: (transaction: Transaction, message: LocalMessage) => Promise<void>;
+  /** Returns the line's `sequence`. */
+  addLocalMessage: (transaction: Transaction, message: LocalMessage) => Promise<number>;
   /** Adds a line to the direct conversation with `accountId`, if there is one. */
   addNotice: (
     transaction: Transaction,
@@ -121,15 +123,20 @@ export function createConversationService(dependencies: Dependencies): Conversat
     return conversation.hasLeft ? undefined : conversation;
   }
 
-  async function addLocalMessage(transaction: Transaction, message: LocalMessage): Promise<void> {
-    await transaction.insert(messages).values({
-      ...message,
-      id: generateRandomId(crypto),
-      direction: 'local',
-      transport: 'internet',
-      status: 'delivered',
-      createdAt: clock.getTime(),
-    });
+  async function addLocalMessage(transaction: Transaction, message: LocalMessage): Promise<number> {
+    const row = await transaction
+      .insert(messages)
+      .values({
+        ...message,
+        id: generateRandomId(crypto),
+        direction: 'local',
+        transport: 'internet',
+        status: 'delivered',
+        createdAt: message.createdAt ?? clock.getTime(),
+      })
+      .returning({ sequence: messages.sequence })
+      .get();
+    return row.sequence;
   }
 
   async function addNotice(

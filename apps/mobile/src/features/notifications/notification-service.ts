@@ -23,6 +23,8 @@ interface NotificationState {
 
 export interface NotificationService {
   store: StoreApi<NotificationState>;
+  /** Opens a chat from outside the navigator, as a pressed notification does. */
+  requestConversation: (conversationId: string) => void;
   clearRequestedConversation: () => void;
   setVisibleConversation: (conversationId: string | null) => void;
   /** Ends what `PushService.reportIncomingCall` started. */
@@ -119,6 +121,7 @@ export function createNotificationService(dependencies: Dependencies): Notificat
 
   return {
     store,
+    requestConversation: (requestedConversationId) => store.setState({ requestedConversationId }),
     clearRequestedConversation: () => store.setState({ requestedConversationId: null }),
     setVisibleConversation(conversationId) {
       visibleConversationId = conversationId;

@@ -8,6 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import type { Conversation } from '../../features/messaging/conversation-queries';
 import { useSettings } from '../../store/app-context';
 import { maxFontScales, sizes, spacing } from '../../theme';
+import { CallButtons } from '../calls/CallButtons';
 import { ConversationAvatar } from '../chats/ConversationAvatar';
 import { ConversationSheet } from '../chats/ConversationSheet';
 import { TRANSPORT_LABELS } from './message-text';
@@ -21,7 +22,10 @@ export function ChatHeader({ conversation }: { conversation: Conversation }): Re
 
   return (
     <>
-      <Header title={<ChatTitle conversation={conversation} onPress={openDetails} />} />
+      <Header
+        title={<ChatTitle conversation={conversation} onPress={openDetails} />}
+        actions={<CallButtons conversation={conversation} />}
+      />
       {isSheetOpen && (
         <ConversationSheet conversation={conversation} onClose={() => setIsSheetOpen(false)} />
       )}

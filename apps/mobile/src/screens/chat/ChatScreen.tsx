@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useServices } from '../../store/account-context';
 import { useLiveQuery } from '../../store/use-live-query';
+import { ChatCallBanner } from '../calls/ChatCallBanner';
 import { StatusBanners } from '../status/StatusBanners';
 import { ChatFooter } from './ChatFooter';
 import { ChatHeader } from './ChatHeader';
@@ -32,6 +33,7 @@ export function ChatScreen({ route }: MainScreenProps<'Chat'>): ReactElement {
       header={<ChatHeader conversation={conversation} />}
     >
       <StatusBanners conversationId={conversation.id} />
+      <ChatCallBanner conversation={conversation} />
       <MessageList conversation={conversation} />
       <ChatFooter conversation={conversation} />
     </Screen>

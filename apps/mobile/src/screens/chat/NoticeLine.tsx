@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import type { Message } from '../../database/schema/messages';
 import type { Conversation } from '../../features/messaging/conversation-queries';
 import { spacing } from '../../theme';
+import { CallRecordIcon } from '../calls/CallRecordIcon';
 import { describeMessage } from './message-text';
 
 interface NoticeLineProps {
@@ -28,7 +29,9 @@ export function NoticeLine({ message, conversation }: NoticeLineProps): ReactEle
 }
 
 function NoticeSymbol({ content }: Pick<Message, 'content'>): ReactElement | null {
+  if (content.kind === 'call') return <CallRecordIcon record={content} />;
   if (content.kind !== 'notice') return null;
+  if (content.notice === 'firstCallConfirmed') return <SecurityBadge state="verified" />;
   const { notice } = content;
   return notice === 'keyChanged' || notice === 'verified' ? <SecurityBadge state={notice} /> : null;
 }

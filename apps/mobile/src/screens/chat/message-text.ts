@@ -2,6 +2,7 @@ import { isolateText } from '../../components/formatting/names';
 import { formatDuration } from '../../components/formatting/quantities';
 import type { Message, MessageStatus, Notice } from '../../database/schema/messages';
 import type { Conversation } from '../../features/messaging/conversation-queries';
+import { describeCallRecord } from '../calls/call-text';
 
 export const TRANSPORT_LABELS: Record<Message['transport'], string> = {
   internet: 'Internet',
@@ -38,6 +39,8 @@ export function describeMessage(message: Message, conversation: Conversation): s
       return 'Location';
     case 'liveLocation':
       return 'Live location';
+    case 'call':
+      return describeCallRecord(content);
     case 'notice':
       return describeNotice(content, isolateText(getSenderName(message, conversation)));
   }
@@ -53,6 +56,8 @@ function describeNotice({ notice }: Notice, name: string): string {
       return 'A message couldn’t be opened, so Alcove asked for it again';
     case 'verified':
       return 'Verified in person';
+    case 'firstCallConfirmed':
+      return 'Identity confirmed in a protected call';
     case 'memberLeft':
       return `${name} left the group`;
   }
