@@ -9,6 +9,7 @@ import type { CryptoPrimitives } from './crypto-primitives';
 export const AGREEMENT_KEY_BYTES = 32;
 export const PQ_SEED_BYTES = 64;
 export const PQ_PUBLIC_KEY_BYTES = 1568;
+export const PQ_PRIVATE_KEY_BYTES = 3168;
 export const PQ_CIPHERTEXT_BYTES = 1568;
 const PQ_RANDOMNESS_BYTES = 32;
 const PQ_COEFFICIENT_BYTES = 1536;

@@ -1,11 +1,9 @@
 // The header that precedes every encrypted payload. It is parsed before it is authenticated, so
 // every field has a fixed length. docs/cryptography.md shows the layout.
 import { concatBytes } from '@noble/hashes/utils.js';
-import { hex } from '@scure/base';
 
-import { DecryptionError } from '../errors';
 import { ID_BYTES } from '../identifiers';
-import { assertLength, encodeUint32 } from '../primitives/bytes';
+import { encodeUint32 } from '../primitives/bytes';
 import { HASH_BYTES } from '../primitives/crypto-primitives';
 import {
   AGREEMENT_KEY_BYTES,
@@ -13,11 +11,18 @@ import {
   PQ_PUBLIC_KEY_BYTES,
   type HybridPublicKey,
 } from '../primitives/key-agreement';
-import { createByteReader, type ByteReader } from './byte-reader';
+import {
+  encodeHex,
+  listOptionalFields,
+  readBytes,
+  readHex,
+  readOptional,
+  readUint32,
+  readVersion,
+  type Cursor,
+} from './binary-format';
 
 const HEADER_VERSION = 1;
-const ABSENT = 0;
-const PRESENT = 1;
 
 export interface RatchetStep {
   readonly ratchetPublicKey: HybridPublicKey;
@@ -54,14 +59,14 @@ export interface EnvelopeHeader {
 export function encodeHeader(header: EnvelopeHeader): Uint8Array {
   return concatBytes(
     Uint8Array.of(HEADER_VERSION),
-    hex.decode(header.sessionId),
+    encodeHex(header.sessionId, HASH_BYTES),
     encodeUint32(header.epoch),
     encodeUint32(header.index),
     encodeUint32(header.previousChainLength),
     encodeUint32(header.acknowledgedEpoch),
     ...listOptionalFields(header.step, listStepFields),
     ...listOptionalFields(header.handshake, listHandshakeFields),
-    ...listOptionalFields(header.chatKeyId, (id) => [encodeId(id)]),
+    ...listOptionalFields(header.chatKeyId, (id) => [encodeHex(id, ID_BYTES)]),
   );
 }
 
@@ -70,22 +75,18 @@ export function encodeHeader(header: EnvelopeHeader): Uint8Array {
  * @throws DecryptionError
  */
 export function parseHeader(ciphertext: Uint8Array): EnvelopeHeader & { byteLength: number } {
-  const reader = createByteReader(ciphertext);
-  const version = reader.readUint8();
-  if (version !== HEADER_VERSION) {
-    const message = `header version must be ${HEADER_VERSION}, received ${version}`;
-    throw new DecryptionError('unsupportedVersion', message);
-  }
+  const cursor = { input: ciphertext, offset: 0 };
+  readVersion(cursor, HEADER_VERSION);
   return {
-    sessionId: reader.readHex(HASH_BYTES),
-    epoch: reader.readUint32(),
-    index: reader.readUint32(),
-    previousChainLength: reader.readUint32(),
-    acknowledgedEpoch: reader.readUint32(),
-    step: readPresence(reader) ? readStep(reader) : null,
-    handshake: readPresence(reader) ? readHandshake(reader) : null,
-    chatKeyId: readPresence(reader) ? reader.readHex(ID_BYTES) : null,
-    byteLength: reader.getOffset(),
+    sessionId: readHex(cursor, HASH_BYTES),
+    epoch: readUint32(cursor),
+    index: readUint32(cursor),
+    previousChainLength: readUint32(cursor),
+    acknowledgedEpoch: readUint32(cursor),
+    step: readOptional(cursor, readStep),
+    handshake: readOptional(cursor, readHandshake),
+    chatKeyId: readOptional(cursor, () => readHex(cursor, ID_BYTES)),
+    byteLength: cursor.offset,
   };
 }
 
@@ -93,16 +94,16 @@ export function listStepFields(step: RatchetStep): Uint8Array[] {
   return [...listPublicKeyFields(step.ratchetPublicKey), step.pqCiphertext];
 }
 
-function readStep(reader: ByteReader): RatchetStep {
+export function readStep(cursor: Cursor): RatchetStep {
   return {
-    ratchetPublicKey: readPublicKey(reader),
-    pqCiphertext: reader.readBytes(PQ_CIPHERTEXT_BYTES),
+    ratchetPublicKey: readPublicKey(cursor),
+    pqCiphertext: readBytes(cursor, PQ_CIPHERTEXT_BYTES),
   };
 }
 
 export function listHandshakeFields(handshake: Handshake): Uint8Array[] {
   return [
-    encodeId(handshake.accountId),
+    encodeHex(handshake.accountId, ID_BYTES),
     encodeUint32(handshake.signedPrekeyId),
     ...listOptionalFields(handshake.oneTimePrekeyId, (id) => [encodeUint32(id)]),
     handshake.ephemeralPublicKey,
@@ -112,46 +113,25 @@ export function listHandshakeFields(handshake: Handshake): Uint8Array[] {
   ];
 }
 
-function readHandshake(reader: ByteReader): Handshake {
+export function readHandshake(cursor: Cursor): Handshake {
   return {
-    accountId: reader.readHex(ID_BYTES),
-    signedPrekeyId: reader.readUint32(),
-    oneTimePrekeyId: readPresence(reader) ? reader.readUint32() : null,
-    ephemeralPublicKey: reader.readBytes(AGREEMENT_KEY_BYTES),
-    prekeyCiphertext: reader.readBytes(PQ_CIPHERTEXT_BYTES),
-    identityCiphertext: reader.readBytes(PQ_CIPHERTEXT_BYTES),
-    ratchetPublicKey: readPublicKey(reader),
+    accountId: readHex(cursor, ID_BYTES),
+    signedPrekeyId: readUint32(cursor),
+    oneTimePrekeyId: readOptional(cursor, readUint32),
+    ephemeralPublicKey: readBytes(cursor, AGREEMENT_KEY_BYTES),
+    prekeyCiphertext: readBytes(cursor, PQ_CIPHERTEXT_BYTES),
+    identityCiphertext: readBytes(cursor, PQ_CIPHERTEXT_BYTES),
+    ratchetPublicKey: readPublicKey(cursor),
   };
 }
 
-function listPublicKeyFields(publicKey: HybridPublicKey): Uint8Array[] {
+export function listPublicKeyFields(publicKey: HybridPublicKey): Uint8Array[] {
   return [publicKey.agreementPublicKey, publicKey.pqPublicKey];
 }
 
-function readPublicKey(reader: ByteReader): HybridPublicKey {
+export function readPublicKey(cursor: Cursor): HybridPublicKey {
   return {
-    agreementPublicKey: reader.readBytes(AGREEMENT_KEY_BYTES),
-    pqPublicKey: reader.readBytes(PQ_PUBLIC_KEY_BYTES),
+    agreementPublicKey: readBytes(cursor, AGREEMENT_KEY_BYTES),
+    pqPublicKey: readBytes(cursor, PQ_PUBLIC_KEY_BYTES),
   };
-}
-
-function encodeId(id: string): Uint8Array {
-  const bytes = hex.decode(id);
-  assertLength('id', bytes, ID_BYTES);
-  return bytes;
-}
-
-function listOptionalFields<Value>(
-  value: Value | null,
-  listFields: (value: Value) => Uint8Array[],
-): Uint8Array[] {
-  return value === null ? [Uint8Array.of(ABSENT)] : [Uint8Array.of(PRESENT), ...listFields(value)];
-}
-
-function readPresence(reader: ByteReader): boolean {
-  const flag = reader.readUint8();
-  if (flag !== ABSENT && flag !== PRESENT) {
-    throw new DecryptionError('malformedInput', `presence flag must be 0 or 1, received ${flag}`);
-  }
-  return flag === PRESENT;
 }

@@ -1,6 +1,5 @@
 // The fixture holds test keys and data written by format version 1. Never regenerate it: every
 // later version must read what is already stored on phones and queued on the relay.
-import { encode } from '@msgpack/msgpack';
 import { base64, utf8 } from '@scure/base';
 import { describe, expect, it } from 'vitest';
 
@@ -56,7 +55,7 @@ describe('deserializeSession', () => {
   });
 
   it('rejects an unknown format version', () => {
-    expect(() => deserializeSession(encode([2, session]))).toThrow('expected 1');
+    expect(() => deserializeSession(Uint8Array.of(2))).toThrow('version must be 1, received 2');
   });
 });
 

@@ -1,68 +1,130 @@
-// The stored form of a session: MessagePack of `[version, session]`. Property names are part of the
-// format, so renaming one needs a new version and a migration.
-import { decode, encode } from '@msgpack/msgpack';
-import { z } from 'zod';
+// The stored form of a session: a version byte, then its fields in order.
+import { concatBytes } from '@noble/hashes/utils.js';
 
-import type { Session } from './session';
+import { ID_BYTES } from '../identifiers';
+import { encodeUint32 } from '../primitives/bytes';
+import { HASH_BYTES, KEY_BYTES } from '../primitives/crypto-primitives';
+import { AGREEMENT_KEY_BYTES, PQ_PRIVATE_KEY_BYTES } from '../primitives/key-agreement';
+import {
+  encodeBoolean,
+  encodeHex,
+  encodeTime,
+  listOptionalFields,
+  readBoolean,
+  readBytes,
+  readHex,
+  readOptional,
+  readTime,
+  readUint32,
+  readVersion,
+  type Cursor,
+} from './binary-format';
+import type { Chain } from './chain';
+import {
+  listHandshakeFields,
+  listPublicKeyFields,
+  listStepFields,
+  readHandshake,
+  readPublicKey,
+  readStep,
+} from './header';
+import type { RatchetTurn, Session } from './session';
+import type { SkippedRange } from './skipped-keys';
 
 const FORMAT_VERSION = 1;
-/** Holds a session without skipped keys. Growing the buffer would copy it and leave keys behind. */
-const INITIAL_BUFFER_BYTES = 10 * 1024;
-
-const bytes = z.custom<Uint8Array>((value) => value instanceof Uint8Array);
-const publicKey = z.object({ agreementPublicKey: bytes, pqPublicKey: bytes });
-const privateKey = z.object({ agreementPrivateKey: bytes, pqPrivateKey: bytes });
-const chain = z.object({ epoch: z.number(), index: z.number(), key: bytes });
-const step = z.object({ ratchetPublicKey: publicKey, pqCiphertext: bytes });
-
-const handshake = z.object({
-  accountId: z.string(),
-  signedPrekeyId: z.number(),
-  oneTimePrekeyId: z.number().nullable(),
-  ephemeralPublicKey: bytes,
-  prekeyCiphertext: bytes,
-  identityCiphertext: bytes,
-  ratchetPublicKey: publicKey,
-});
-
-const skippedRange = z.object({
-  epoch: z.number(),
-  startIndex: z.number(),
-  endIndex: z.number(),
-  messageKeys: bytes,
-  expiresAt: z.number(),
-});
-
-const sessionSchema: z.ZodType<Session> = z.object({
-  id: z.string(),
-  localDeviceId: z.string(),
-  peerDeviceId: z.string(),
-  createdAt: z.number(),
-  rootKey: bytes,
-  epoch: z.number(),
-  turn: z.discriminatedUnion('side', [
-    z.object({ side: z.literal('local'), peerPublicKey: publicKey }),
-    z.object({ side: z.literal('peer'), privateKey }),
-  ]),
-  lastStepAt: z.number(),
-  messageCountSinceStep: z.number(),
-  sendingChain: chain.nullable(),
-  previousChainLength: z.number(),
-  receivingChain: chain.nullable(),
-  skippedRanges: z.array(skippedRange),
-  unacknowledgedHandshake: handshake.nullable(),
-  unacknowledgedStep: step.nullable(),
-});
-
-const storedSessionSchema = z.tuple([z.literal(FORMAT_VERSION), sessionSchema]);
 
 /** The result holds secret keys in plaintext. Store it only in the encrypted database. */
 export function serializeSession(session: Session): Uint8Array {
-  return encode([FORMAT_VERSION, session], { initialBufferSize: INITIAL_BUFFER_BYTES });
+  return concatBytes(
+    Uint8Array.of(FORMAT_VERSION),
+    encodeHex(session.id, HASH_BYTES),
+    encodeHex(session.localDeviceId, ID_BYTES),
+    encodeHex(session.peerDeviceId, ID_BYTES),
+    encodeTime(session.createdAt),
+    session.rootKey,
+    encodeUint32(session.epoch),
+    ...listTurnFields(session.turn),
+    encodeTime(session.lastStepAt),
+    encodeUint32(session.messageCountSinceStep),
+    ...listOptionalFields(session.sendingChain, listChainFields),
+    encodeUint32(session.previousChainLength),
+    ...listOptionalFields(session.receivingChain, listChainFields),
+    encodeUint32(session.skippedRanges.length),
+    ...session.skippedRanges.flatMap(listRangeFields),
+    ...listOptionalFields(session.unacknowledgedHandshake, listHandshakeFields),
+    ...listOptionalFields(session.unacknowledgedStep, listStepFields),
+  );
 }
 
 export function deserializeSession(serialized: Uint8Array): Session {
-  // Decoded keys are views of the input. The copy detaches them from the caller's buffer.
-  const [, session] = storedSessionSchema.parse(decode(new Uint8Array(serialized)));
-  return session;
+  // The keys are views of the input, so one copy detaches them all from the caller's buffer.
+  const cursor = { input: new Uint8Array(serialized), offset: 0 };
+  readVersion(cursor, FORMAT_VERSION);
+  return {
+    id: readHex(cursor, HASH_BYTES),
+    localDeviceId: readHex(cursor, ID_BYTES),
+    peerDeviceId: readHex(cursor, ID_BYTES),
+    createdAt: readTime(cursor),
+    rootKey: readBytes(cursor, KEY_BYTES),
+    epoch: readUint32(cursor),
+    turn: readTurn(cursor),
+    lastStepAt: readTime(cursor),
+    messageCountSinceStep: readUint32(cursor),
+    sendingChain: readOptional(cursor, readChain),
+    previousChainLength: readUint32(cursor),
+    receivingChain: readOptional(cursor, readChain),
+    skippedRanges: Array.from({ length: readUint32(cursor) }, () => readRange(cursor)),
+    unacknowledgedHandshake: readOptional(cursor, readHandshake),
+    unacknowledgedStep: readOptional(cursor, readStep),
+  };
+}
+
+function listTurnFields(turn: RatchetTurn): Uint8Array[] {
+  const keyFields =
+    turn.side === 'local'
+      ? listPublicKeyFields(turn.peerPublicKey)
+      : [turn.privateKey.agreementPrivateKey, turn.privateKey.pqPrivateKey];
+  return [encodeBoolean(turn.side === 'local'), ...keyFields];
+}
+
+function readTurn(cursor: Cursor): RatchetTurn {
+  const isLocal = readBoolean(cursor);
+  if (isLocal) return { side: 'local', peerPublicKey: readPublicKey(cursor) };
+  return {
+    side: 'peer',
+    privateKey: {
+      agreementPrivateKey: readBytes(cursor, AGREEMENT_KEY_BYTES),
+      pqPrivateKey: readBytes(cursor, PQ_PRIVATE_KEY_BYTES),
+    },
+  };
+}
+
+function listChainFields({ epoch, index, key }: Chain): Uint8Array[] {
+  return [encodeUint32(epoch), encodeUint32(index), key];
+}
+
+function readChain(cursor: Cursor): Chain {
+  return {
+    epoch: readUint32(cursor),
+    index: readUint32(cursor),
+    key: readBytes(cursor, KEY_BYTES),
+  };
+}
+
+function listRangeFields(range: SkippedRange): Uint8Array[] {
+  return [
+    encodeUint32(range.epoch),
+    encodeUint32(range.startIndex),
+    encodeUint32(range.endIndex),
+    range.messageKeys,
+    encodeTime(range.expiresAt),
+  ];
+}
+
+function readRange(cursor: Cursor): SkippedRange {
+  const epoch = readUint32(cursor);
+  const startIndex = readUint32(cursor);
+  const endIndex = readUint32(cursor);
+  const messageKeys = readBytes(cursor, (endIndex - startIndex) * KEY_BYTES);
+  return { epoch, startIndex, endIndex, messageKeys, expiresAt: readTime(cursor) };
 }

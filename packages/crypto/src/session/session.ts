@@ -5,7 +5,7 @@ import { HANDSHAKE_LIFETIME_MS } from './limits';
 import { removeExpiredKeys, type SkippedRanges } from './skipped-keys';
 
 /** Which side steps next. A private ratchet key is kept only until the peer's step has used it. */
-type RatchetTurn =
+export type RatchetTurn =
   | { readonly side: 'local'; readonly peerPublicKey: HybridPublicKey }
   | { readonly side: 'peer'; readonly privateKey: HybridPrivateKey };
 
