@@ -12,11 +12,12 @@ import { useServices } from '../../store/account-context';
 import { useAsyncAction } from '../../store/use-async-action';
 import { useLiveQuery } from '../../store/use-live-query';
 import { ShortcutsIntroduction } from './ShortcutsIntroduction';
+import { useUnblockedContacts } from './use-unblocked-contacts';
 
 export function ShortcutsScreen(): ReactElement {
   const navigation = useMainNavigation();
-  const { contacts, shortcuts } = useServices();
-  const savedContacts = useLiveQuery(useMemo(() => contacts.watchContacts(), [contacts]));
+  const { shortcuts } = useServices();
+  const contacts = useUnblockedContacts();
   const chosenContacts = useLiveQuery(
     useMemo(() => shortcuts.watchShortcutContacts(), [shortcuts]),
   );
@@ -38,9 +39,9 @@ export function ShortcutsScreen(): ReactElement {
 
   return (
     <Screen isScrollable={false} header={<Header title="Shortcuts" />}>
-      {savedContacts && chosenContacts ? (
+      {contacts && chosenContacts ? (
         <FlashList
-          data={savedContacts.filter(({ isBlocked }) => !isBlocked)}
+          data={contacts}
           keyExtractor={({ accountId }) => accountId}
           renderItem={renderContact}
           ListHeaderComponent={ShortcutsIntroduction}
