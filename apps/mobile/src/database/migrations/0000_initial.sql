@@ -15,6 +15,18 @@ CREATE TABLE `calls` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `calls_caller` ON `calls` (`caller_id`,`call_id`);--> statement-breakpoint
+CREATE TABLE `contact_matching` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`matched_at` integer NOT NULL,
+	`permission_status` text NOT NULL,
+	`quota_resets_at` integer NOT NULL,
+	`remaining_hash_count` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `removed_contacts` (
+	`account_id_hash` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `contacts` (
 	`account_id` text PRIMARY KEY NOT NULL,
 	`is_saved` integer DEFAULT false NOT NULL,
