@@ -8,7 +8,15 @@ import typescript from 'typescript-eslint';
 
 const APP = 'apps/mobile/src';
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'apps/mobile/{e2e,integration}/**'];
-const UI_PATHS = ['App.tsx', 'components', 'navigation', 'screens', 'store', 'theme'];
+const UI_PATHS = [
+  'App.tsx',
+  'register-app.tsx',
+  'components',
+  'navigation',
+  'screens',
+  'store',
+  'theme',
+];
 
 /** Highest first. A layer imports only the layers below it. */
 const LAYERS = [
@@ -124,7 +132,7 @@ export default defineConfig(
     },
   },
   {
-    files: [`${APP}/App.tsx`, `${APP}/{${UI_PATHS.join()},native}/**/*.{ts,tsx}`],
+    files: [`${APP}/*.tsx`, `${APP}/{${UI_PATHS.join()},native}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns: [nodeImports, sqlImports] }] },
   },

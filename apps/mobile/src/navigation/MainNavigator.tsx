@@ -8,6 +8,7 @@ import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { BlockedContactsScreen } from '../screens/settings/BlockedContactsScreen';
 import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
 import { KeysScreen } from '../screens/settings/KeysScreen';
+import { ShortcutRequestScreen } from '../screens/shortcuts/ShortcutRequestScreen';
 import { ShortcutsScreen } from '../screens/shortcuts/ShortcutsScreen';
 import type { MainParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -31,6 +32,7 @@ export function MainNavigator(): ReactElement {
         <Stack.Screen name="BlockedContacts" component={BlockedContactsScreen} />
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />
+        <Stack.Screen name="ShortcutRequest" component={ShortcutRequestScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -5,12 +5,14 @@ import { PhoneNumberScreen } from '../screens/sign-up/PhoneNumberScreen';
 import { WelcomeScreen } from '../screens/sign-up/WelcomeScreen';
 import type { SignUpParamList } from './routes';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { useShortcutRefusal } from './use-shortcut-links';
 import { useStackOptions } from './use-stack-options';
 
 const Stack = createNativeStackNavigator<SignUpParamList>();
 
 export function SignUpNavigator(): ReactElement {
   const screenOptions = useStackOptions();
+  useShortcutRefusal();
   return (
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={screenOptions}>

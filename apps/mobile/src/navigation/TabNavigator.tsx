@@ -17,6 +17,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { sizes, typography, useColors } from '../theme';
 import type { TabParamList } from './routes';
 import { useNotificationNavigation } from './use-notification-navigation';
+import { useShortcutNavigation } from './use-shortcut-links';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -25,6 +26,7 @@ export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   // The tabs stay mounted at the bottom of the stack, so they handle requests from outside the app.
   useNotificationNavigation();
+  useShortcutNavigation();
 
   return (
     <Tab.Navigator

@@ -4,6 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { ShortcutRequest } from '../features/shortcuts/shortcut-link';
 
 export type SignUpParamList = {
   Welcome: undefined;
@@ -31,6 +32,7 @@ export type MainParamList = {
   BlockedContacts: undefined;
   Diagnostics: undefined;
   Shortcuts: undefined;
+  ShortcutRequest: ShortcutRequest;
 };
 
 export type SignUpScreenProps<Route extends keyof SignUpParamList> = NativeStackScreenProps<
