@@ -1,12 +1,9 @@
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
-import type { Database } from '../../database/database';
 import { contacts } from '../../database/schema/contacts';
 import { matchPhoneNumbers, type MatchDependencies } from './match-phone-numbers';
 
 /** Keeps the number in an unknown sender's profile only if the relay matches it to their account. */
-export async function confirmClaimedNumbers(
-  dependencies: MatchDependencies & { database: Database },
-): Promise<void> {
+export async function confirmClaimedNumbers(dependencies: MatchDependencies): Promise<void> {
   const { database } = dependencies;
   const isUnconfirmed = and(isNull(contacts.phoneE164), isNotNull(contacts.claimedPhoneE164));
   const rows = await database.runQuery((reader) =>

@@ -70,10 +70,10 @@ function buildContact(
   trust?: AccountTrust,
 ): Contact {
   const phoneE164 = row?.phoneE164 ?? null;
-  const fallbackName = phoneE164 ? formatPhoneNumber(phoneE164) : 'Unknown person';
+  const name = row?.localName ?? row?.addressBookName ?? row?.profileName;
   return {
     accountId,
-    displayName: row?.localName ?? row?.profileName ?? fallbackName,
+    displayName: name ?? (phoneE164 ? formatPhoneNumber(phoneE164) : 'Unknown person'),
     phoneE164,
     avatar: row?.avatar ?? null,
     organizationName: row?.organizationName ?? null,

@@ -1,16 +1,17 @@
 import { listPhoneNumberVariants } from '@alcove/protocol';
 import { eq, inArray } from 'drizzle-orm';
-import type { Database, LiveQuery, Transaction } from '../../database/database';
+import type { LiveQuery } from '../../database/database';
 import { contacts } from '../../database/schema/contacts';
-import { accounts, devices as deviceTable } from '../../database/schema/devices';
+import { devices as deviceTable } from '../../database/schema/devices';
 import type { PayloadHandler } from '../../delivery/incoming-payload';
 import type { DeviceDirectory } from '../../devices/device-directory';
 import type { LocalDevice } from '../../devices/local-device';
 import type { Diagnostics } from '../../diagnostics/diagnostics';
-import type { Clock } from '../../platform/clock';
 import { createBackgroundJob } from '../../scheduling/background-job';
 import { confirmClaimedNumbers } from './confirm-claimed-numbers';
+import { readContactKeys, type ContactKeys } from './contact-keys';
 import { listContacts, readContact, type Contact } from './contact-queries';
+import { deleteContact, storeContact } from './contact-rows';
 import { matchPhoneNumbers, type MatchDependencies } from './match-phone-numbers';
 
 export type AddContactResult =
@@ -20,12 +21,13 @@ export interface ContactService {
   watchContacts: () => LiveQuery<Contact[]>;
   watchBlockedContacts: () => LiveQuery<Contact[]>;
   watchContact: (accountId: string) => LiveQuery<Contact>;
+  watchKeys: (accountId: string) => LiveQuery<ContactKeys>;
   /** Rejects with an `ApiError` if the relay cannot be asked. */
   addContactByNumber: (phoneE164: string, localName?: string) => Promise<AddContactResult>;
   /** "Add to contacts" for an unknown sender. */
   saveContact: (accountId: string) => Promise<void>;
   setBlocked: (accountId: string, isBlocked: boolean) => Promise<void>;
-  /** Deletes everything stored about the person. */
+  /** Deletes everything stored about the person. A block stays in force. */
   removeContact: (accountId: string) => Promise<void>;
   /** "Continue anyway": accepts the fingerprints that the screen showed. The badge stays red. */
   acceptKeyChange: (accountId: string, fingerprints: string[]) => Promise<void>;
@@ -34,8 +36,6 @@ export interface ContactService {
 }
 
 interface Dependencies extends MatchDependencies {
-  clock: Clock;
-  database: Database;
   devices: DeviceDirectory;
   diagnostics: Diagnostics;
   localDevice: LocalDevice;
@@ -51,15 +51,8 @@ export function createContactService(dependencies: Dependencies): ContactService
   });
   confirmationJob.requestRun();
 
-  async function storeContact(
-    transaction: Transaction,
-    row: typeof contacts.$inferInsert,
-  ): Promise<void> {
-    await devices.trackAccounts(transaction, [row.accountId]);
-    await transaction
-      .insert(contacts)
-      .values(row)
-      .onConflictDoUpdate({ target: contacts.accountId, set: row });
+  function updateContact(row: typeof contacts.$inferInsert): Promise<void> {
+    return database.runTransaction((transaction) => storeContact(transaction, devices, row));
   }
 
   async function addContactByNumber(
@@ -80,9 +73,7 @@ export function createContactService(dependencies: Dependencies): ContactService
     if (!match) return { status: 'notRegistered' };
     if (match.accountId === localDevice.accountId) return { status: 'ownNumber' };
 
-    await database.runTransaction((transaction) =>
-      storeContact(transaction, { ...match, localName, isSaved: true }),
-    );
+    await updateContact({ ...match, localName, isSaved: true });
     return { status: 'added', accountId: match.accountId };
   }
 
@@ -90,17 +81,13 @@ export function createContactService(dependencies: Dependencies): ContactService
     watchContacts: () => database.watchQuery((reader) => listContacts(reader, 'isSaved')),
     watchBlockedContacts: () => database.watchQuery((reader) => listContacts(reader, 'isBlocked')),
     watchContact: (accountId) => database.watchQuery((reader) => readContact(reader, accountId)),
+    watchKeys: (accountId) =>
+      database.watchQuery((reader) => readContactKeys(reader, dependencies, accountId)),
     addContactByNumber,
-    saveContact: (accountId) =>
-      database.runTransaction((transaction) =>
-        storeContact(transaction, { accountId, isSaved: true }),
-      ),
-    setBlocked: (accountId, isBlocked) =>
-      database.runTransaction((transaction) => storeContact(transaction, { accountId, isBlocked })),
+    saveContact: (accountId) => updateContact({ accountId, isSaved: true }),
+    setBlocked: (accountId, isBlocked) => updateContact({ accountId, isBlocked }),
     removeContact: (accountId) =>
-      database.runTransaction(async (transaction) => {
-        await transaction.delete(accounts).where(eq(accounts.id, accountId));
-      }),
+      database.runTransaction((transaction) => deleteContact(transaction, dependencies, accountId)),
     acceptKeyChange: (accountId, fingerprints) =>
       database.runTransaction((transaction) =>
         devices.acceptFingerprints(transaction, accountId, fingerprints),
@@ -111,7 +98,7 @@ export function createContactService(dependencies: Dependencies): ContactService
         .set({ name: profile.deviceName })
         .where(eq(deviceTable.id, sender.id));
       if (sender.accountId === localDevice.accountId) return;
-      await storeContact(transaction, {
+      await storeContact(transaction, devices, {
         accountId: sender.accountId,
         profileName: profile.displayName,
         avatar: profile.avatar,

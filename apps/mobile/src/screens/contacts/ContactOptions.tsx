@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { Confirmation } from '../../components/Confirmation';
+import { isolateText } from '../../components/formatting/names';
+import { SettingsRow } from '../../components/Row';
+import { SectionLabel } from '../../components/SectionLabel';
+import type { Contact } from '../../features/contacts/contact-queries';
+import { useMainNavigation } from '../../navigation/routes';
+import { useServices } from '../../store/account-context';
+import { useAsyncAction } from '../../store/use-async-action';
+import { VoiceProfileRow } from '../calls/VoiceProfileRow';
+
+export function ContactOptions({ contact }: { contact: Contact }): ReactElement {
+  const { accountId, isBlocked, isSaved } = contact;
+  const { contacts } = useServices();
+  const [saveContact] = useAsyncAction(contacts.saveContact);
+  const [setBlocked] = useAsyncAction(contacts.setBlocked);
+  const [isRemovalOpen, setIsRemovalOpen] = useState(false);
+  return (
+    <>
+      <SectionLabel>Options</SectionLabel>
+      <VoiceProfileRow contact={contact} />
+      {!isSaved && <SettingsRow title="Add to contacts" onPress={() => saveContact(accountId)} />}
+      <SettingsRow
+        title={isBlocked ? 'Unblock' : 'Block'}
+        subtitle={`${isBlocked ? 'Receive' : 'Stop'} their messages and calls on this phone`}
+        onPress={() => setBlocked(accountId, !isBlocked)}
+      />
+      <SettingsRow
+        title="Remove contact"
+        titleColor="danger"
+        onPress={() => setIsRemovalOpen(true)}
+      />
+      {isRemovalOpen && (
+        <RemoveContactConfirmation contact={contact} onClose={() => setIsRemovalOpen(false)} />
+      )}
+    </>
+  );
+}
+
+interface RemoveContactConfirmationProps {
+  contact: Contact;
+  onClose: () => void;
+}
+
+function RemoveContactConfirmation({
+  contact,
+  onClose,
+}: RemoveContactConfirmationProps): ReactElement {
+  const navigation = useMainNavigation();
+  const { contacts } = useServices();
+  const [removeContact] = useAsyncAction(() => {
+    onClose();
+    // The chat closes first, or it would save its draft again after the deletion.
+    navigation.popToTop();
+    return contacts.removeContact(contact.accountId);
+  });
+  const consequence = contact.isBlocked ? 'They stay blocked.' : 'They can still write to you.';
+  return (
+    <Confirmation
+      isVisible
+      isDestructive
+      title={`Remove ${isolateText(contact.displayName)}?`}
+      message={`Their messages, files, verification and voice profile are deleted from this phone. ${consequence}`}
+      confirmLabel="Remove and delete"
+      onConfirm={removeContact}
+      onCancel={onClose}
+    />
+  );
+}
