@@ -42,6 +42,8 @@ export interface FakeAdapterOptions {
   serverUrl: string;
   storage: FakePhoneStorage;
   clock?: FakeClock;
+  /** Makes each database commit wait for the disk, as on a phone. */
+  isFlushingEnabled?: boolean;
 }
 
 /** The adapters of one app process. Storage uses the shipped adapters on fakes of their libraries. */
@@ -58,7 +60,7 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     crypto: createCryptoPrimitives(nodeCrypto),
     keystore: createKeystore(keychain),
     fileSystem: createFileSystem(new FakeReactNativeFs(storage, faults)),
-    sqlite: createSqlite(new FakeOpSqlite(faults)),
+    sqlite: createSqlite(new FakeOpSqlite(faults, options.isFlushingEnabled)),
     keyValueStorage: createKeyValueStorage(new FakeAsyncStorage(storage.asyncStorageItems, faults)),
     appState: new FakeAppState(),
     deviceInfo: new FakeDeviceInfo(storage.operatingSystem),

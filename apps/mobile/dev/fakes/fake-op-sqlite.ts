@@ -31,10 +31,12 @@ function executeStatement(
 export class FakeOpSqlite implements SqliteLibrary {
   /** False imitates a build without SQLCipher, which ignores the key. */
   hasSqlCipher = true;
-  /** Only a power cut loses a commit that was not flushed, so tests skip the wait for the disk. */
-  isFlushingEnabled = false;
 
-  constructor(private readonly faults = new FaultInjector()) {}
+  /** Only a power cut loses a commit that was not flushed, so tests skip the wait for the disk. */
+  constructor(
+    private readonly faults = new FaultInjector(),
+    private readonly isFlushingEnabled = false,
+  ) {}
 
   isSQLCipher(): boolean {
     return this.hasSqlCipher;
