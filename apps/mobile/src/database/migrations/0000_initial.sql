@@ -7,6 +7,21 @@ CREATE TABLE `local_account` (
 	`is_deletion_pending` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `blobs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`message_sequence` integer,
+	`avatar_account_id` text,
+	`file` blob NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`state` text NOT NULL,
+	FOREIGN KEY (`message_sequence`) REFERENCES `messages`(`sequence`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`avatar_account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `blobs_message_sequence_unique` ON `blobs` (`message_sequence`);--> statement-breakpoint
+CREATE UNIQUE INDEX `blobs_avatar_account_id_unique` ON `blobs` (`avatar_account_id`);--> statement-breakpoint
+CREATE INDEX `blobs_state` ON `blobs` (`state`,`message_sequence`);--> statement-breakpoint
+CREATE INDEX `blobs_owner` ON `blobs` (`message_sequence`,`avatar_account_id`);--> statement-breakpoint
 CREATE TABLE `calls` (
 	`message_sequence` integer PRIMARY KEY NOT NULL,
 	`call_id` text NOT NULL,
