@@ -18,6 +18,8 @@ export const MAX_DISPLAY_NAME_GRAPHEMES = 40;
 /** One grapheme cluster can hold any number of combining marks. */
 export const MAX_DISPLAY_NAME_CODE_UNITS = 1024;
 export const MAX_MATCH_HASHES_PER_REQUEST = 5000;
+/** Below the relay's daily limit, so that adding a contact by number goes on working. */
+export const MAX_ADDRESS_BOOK_HASHES_PER_DAY = 15_000;
 
 // Devices
 export const MAX_ACTIVE_DEVICES = 5;

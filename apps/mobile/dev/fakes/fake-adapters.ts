@@ -11,6 +11,7 @@ import {
   type FakeCallMedia,
   FakeCallVideoView,
 } from './calls/fake-call-media';
+import { FakeAddressBook } from './fake-address-book';
 import { FakeAppState } from './fake-app-state';
 import { FakeAsyncStorage } from './fake-async-storage';
 import { FakeClipboard } from './fake-clipboard';
@@ -24,6 +25,7 @@ import type { FakePhoneStorage } from './fake-phone-storage';
 import { FakeReactNativeFs } from './fake-react-native-fs';
 import { createFakeSystemAdapters, type FakeSystemAdapters } from './fake-system-adapters';
 import { FaultInjector } from './fault-injector';
+import { createFakeNfc, type FakeNfc } from './nfc/fake-nfc';
 
 export interface FakeAdapters
   extends Omit<PlatformAdapters, keyof FakeSystemAdapters>, FakeSystemAdapters {
@@ -35,6 +37,8 @@ export interface FakeAdapters
   readonly deviceInfo: FakeDeviceInfo;
   readonly clipboard: FakeClipboard;
   readonly permissions: FakePermissions;
+  readonly addressBook: FakeAddressBook;
+  readonly nfc: FakeNfc;
   readonly callMedia: FakeCallMedia;
 }
 
@@ -65,6 +69,8 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     appState: new FakeAppState(),
     deviceInfo: new FakeDeviceInfo(storage.operatingSystem),
     clipboard: new FakeClipboard(),
+    addressBook: new FakeAddressBook(),
+    nfc: createFakeNfc(storage.operatingSystem),
     permissions: new FakePermissions(),
     callMedia: createFakeCallMedia(),
     CallVideoView: FakeCallVideoView,

@@ -10,6 +10,7 @@ import type { Unsubscribe } from '../../src/platform/unsubscribe';
 export interface DisplayedNotifications {
   chats: ChatNotification[];
   call: CallNotification | null;
+  newDeviceTitle?: string;
 }
 
 export class FakeNotifications implements Notifications {
@@ -40,13 +41,17 @@ export class FakeNotifications implements Notifications {
     return this.updateState({ call: null });
   }
 
+  showNewDeviceNotification(newDeviceTitle: string): Promise<void> {
+    return this.updateState({ newDeviceTitle });
+  }
+
   cancelAllNotifications(): Promise<void> {
-    return this.updateState({ chats: [], call: null });
+    return this.updateState({ chats: [], call: null, newDeviceTitle: undefined });
   }
 
   hasNotifications(): Promise<boolean> {
-    const { chats, call } = this.store.getState();
-    return Promise.resolve(chats.length > 0 || call !== null);
+    const { chats, call, newDeviceTitle } = this.store.getState();
+    return Promise.resolve(chats.length > 0 || call !== null || newDeviceTitle !== undefined);
   }
 
   onAction(listener: (action: NotificationAction) => void): Unsubscribe {

@@ -5,6 +5,7 @@ import type { AppStatus } from '../../src/platform/app-state';
 import type { PermissionName, PermissionStatus } from '../../src/platform/permissions';
 import { setOnline } from './connectivity';
 import type { DeviceOptions } from './device-options';
+import { createNfcControls, type NfcControls } from './nfc-controls';
 import { deleteAppStorage, type PreviewAdapters } from './preview-adapters';
 import { createSystemControls, type SystemControls } from './system-controls';
 
@@ -12,12 +13,12 @@ import { createSystemControls, type SystemControls } from './system-controls';
  * What happens to a phone outside the app. The panel and the end-to-end tests call these through
  * `window.deviceControls`, so arguments and results must be serializable.
  */
-export interface DeviceControls extends SystemControls {
+export interface DeviceControls extends NfcControls, SystemControls {
   setOnline: (isOnline: boolean) => void;
   setAppStatus: (status: AppStatus) => void;
   getPermission: (name: PermissionName) => PermissionStatus;
   /** Leaves the app, changes the permission in the system settings, and returns. */
-  setPermission: (name: PermissionName, status: PermissionStatus) => void;
+  setPermission: (name: PermissionName, status: PermissionStatus) => Promise<void>;
   setPosition: (position: Position) => void;
   setLocationEnabled: (isEnabled: boolean) => void;
   advanceTime: (durationMs: number) => void;
@@ -39,14 +40,17 @@ export function createDeviceControls(
   lifecycle: Lifecycle,
 ): DeviceControls {
   return {
+    ...createNfcControls(adapters.nfc),
     ...createSystemControls(adapters),
     setOnline,
     setAppStatus: (status) => adapters.appState.setStatus(status),
     getPermission: (name) => adapters.permissions.getStatus(name),
-    setPermission(name, status) {
+    async setPermission(name, status) {
       const appStatus = adapters.appState.getStatus();
       adapters.appState.setStatus('background');
       adapters.permissions.setStatus(name, status);
+      // Lets the screens render the background state, as they do on a phone.
+      await adapters.clock.yieldToEventLoop();
       adapters.appState.setStatus(appStatus);
     },
     setPosition(position) {

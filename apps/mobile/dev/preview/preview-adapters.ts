@@ -12,6 +12,7 @@ import {
 } from '../fakes/fake-geolocation-service';
 import { FakeKeychain } from '../fakes/fake-keychain';
 import { createFakeSystemAdapters, type FakeSystemAdapters } from '../fakes/fake-system-adapters';
+import { createFakeNfc, type FakeNfc } from '../fakes/nfc/fake-nfc';
 import { createBrowserFileSystem, SYSTEM_DIRECTORIES } from './browser-file-system';
 import { BrowserPermissions } from './browser-permissions';
 import { createBrowserSqlite } from './browser-sqlite';
@@ -19,6 +20,7 @@ import { createBrowserStorage } from './browser-storage';
 import { createBrowserCallAdapters } from './calls/browser-call-adapters';
 import type { DeviceOptions } from './device-options';
 import { GridMap } from './GridMap';
+import { createPreviewAddressBook } from './preview-address-book';
 import { PreviewClock } from './preview-clock';
 
 export interface PreviewAdapters
@@ -26,6 +28,7 @@ export interface PreviewAdapters
   readonly clock: PreviewClock;
   readonly appState: FakeAppState;
   readonly permissions: BrowserPermissions;
+  readonly nfc: FakeNfc;
   readonly geolocationService: FakeGeolocationService;
 }
 
@@ -49,6 +52,8 @@ export function createPreviewAdapters(options: DeviceOptions): PreviewAdapters {
     deviceInfo: new FakeDeviceInfo(operatingSystem),
     clipboard: { copyText: (text) => void navigator.clipboard.writeText(text) },
     permissions,
+    addressBook: createPreviewAddressBook(),
+    nfc: createFakeNfc(operatingSystem),
     connectionPolicy: DIRECT_CONNECTION_POLICY,
     LocationMap: GridMap,
     ...createFakeGeolocation(operatingSystem, clock),

@@ -1,4 +1,8 @@
 import { createCallService, type CallService } from '../features/calls/call-service';
+import {
+  createContactMatchingService,
+  type ContactMatchingService,
+} from '../features/contacts/contact-matching-service';
 import { createContactService, type ContactService } from '../features/contacts/contact-service';
 import { createLocationService, type LocationService } from '../features/location/location-service';
 import {
@@ -13,11 +17,19 @@ import {
   createNotificationService,
   type NotificationService,
 } from '../features/notifications/notification-service';
+import {
+  createOwnDeviceService,
+  type OwnDeviceService,
+} from '../features/own-devices/own-device-service';
 import { createProfileService, type ProfileService } from '../features/profile/profile-service';
 import {
   createShortcutService,
   type ShortcutService,
 } from '../features/shortcuts/shortcut-service';
+import {
+  createVerificationService,
+  type VerificationService,
+} from '../features/verification/verification-service';
 import {
   createVoiceVerificationService,
   type VoiceVerificationService,
@@ -26,6 +38,9 @@ import type { AccountContext, CoreServices } from './core-services';
 
 export interface FeatureServices {
   contacts: ContactService;
+  contactMatching: ContactMatchingService;
+  ownDevices: OwnDeviceService;
+  verification: VerificationService;
   profile: ProfileService;
   conversations: ConversationService;
   messaging: MessagingService;
@@ -49,6 +64,9 @@ export function createFeatureServices(context: AccountContext & CoreServices): F
     conversations,
     messaging,
     notifications,
+    contactMatching: createContactMatchingService(context),
+    ownDevices: createOwnDeviceService({ ...context, notifications }),
+    verification: createVerificationService({ ...context, conversations, isNearby: () => false }),
     location: createLocationService({ ...context, messaging }),
     shortcuts: createShortcutService(context),
     voiceVerification,

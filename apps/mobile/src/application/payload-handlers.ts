@@ -23,6 +23,12 @@ export function createIncomingHandlers(services: CoreServices & FeatureServices)
       case 'callMembership':
       case 'callLink':
         return services.calls.handlePayload(transaction, payload, context);
+      case 'sasReady':
+      case 'sasCommitment':
+      case 'sasInput':
+      case 'sasConfirmation':
+      case 'sasAbort':
+        return services.verification.handlePayload(transaction, payload, context);
       case 'profile':
         return services.contacts.handleProfile(transaction, payload, context);
       case 'sessionReset':

@@ -17,13 +17,12 @@ export function checkListedDevice(
   accountId: string,
   listedDevice: ListedDevice,
 ): CheckedDevice {
-  const { id, status, createdAt, lastSeenAt, identityPublicKey, pqPublicKey } = listedDevice;
-  const publicKeys = { identityPublicKey, pqPublicKey };
-  const fingerprint = computeFingerprint(primitives, publicKeys);
+  const { id } = listedDevice;
+  const fingerprint = computeFingerprint(primitives, listedDevice);
   if (deriveDeviceId(fingerprint) !== id) {
     throw new InvalidDeviceListError(`device id ${id} does not match its public keys`);
   }
-  return { id, accountId, fingerprint, status, createdAt, lastSeenAt, ...publicKeys };
+  return { ...listedDevice, accountId, fingerprint };
 }
 
 /** Stores an account's list. A device that the list omits is retired, and keeps its sessions. */
@@ -40,7 +39,7 @@ export async function storeDevices(
       .values(device)
       .onConflictDoUpdate({
         target: devices.id,
-        set: { status: device.status, lastSeenAt: device.lastSeenAt },
+        set: { status: device.status, lastSeenAt: device.lastSeenAt, removedAt: device.removedAt },
         // The relay cannot move a known device to another account.
         setWhere: belongsToAccount,
       });

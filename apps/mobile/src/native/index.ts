@@ -7,17 +7,20 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import * as WebRtc from '@stream-io/react-native-webrtc';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import { Config } from 'react-native-config';
+import Contacts from 'react-native-contacts';
 import { getModel } from 'react-native-device-info';
 import GeolocationService from 'react-native-geolocation-service';
 import InCallManager from 'react-native-incall-manager';
 import * as Keychain from 'react-native-keychain';
 import { getCountry } from 'react-native-localize';
 import * as Maps from 'react-native-maps';
+import NfcManager from 'react-native-nfc-manager';
 import * as NotifyKit from 'react-native-notify-kit';
 import RNPermissions from 'react-native-permissions';
 import QuickCrypto from 'react-native-quick-crypto';
 import { RELEASE_CONNECTION_POLICY } from '../platform/connection-policy';
 import type { PlatformAdapters } from '../platform/platform-adapters';
+import { createAddressBook } from './address-book';
 import { createAppState } from './app-state';
 import { createAssistantShortcuts } from './assistant-shortcuts';
 import { createCallVideoView } from './calls/call-video-view';
@@ -32,11 +35,13 @@ import { createKeyValueStorage } from './key-value-storage';
 import { createKeystore } from './keystore';
 import { createLocationMap } from './location-map';
 import { createLockScreen } from './lock-screen';
+import { createNfc } from './nfc';
 import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
 import { parseServerUrl } from './server-url';
 import { createSocketPushService } from './socket-push-service';
 import NativeAssistantShortcuts from './specs/NativeAssistantShortcuts';
+import NativeCardEmulation from './specs/NativeCardEmulation';
 import NativeFrameEncryption from './specs/NativeFrameEncryption';
 import NativeLockScreen from './specs/NativeLockScreen';
 import NativeRemoteAudioSink from './specs/NativeRemoteAudioSink';
@@ -67,6 +72,8 @@ export function createNativeAdapters(
     appState,
     deviceInfo,
     clipboard: createClipboard(Clipboard),
+    addressBook: createAddressBook(Contacts),
+    nfc: createNfc(NfcManager, NativeCardEmulation, operatingSystem),
     permissions,
     foregroundService,
     push: createSocketPushService(foregroundService),

@@ -57,6 +57,7 @@ export function createNotifications(
         operatingSystem === 'ios' ? { ...notification, callerName: null } : notification,
       ),
     cancelCallNotification: () => notifyKit.cancelDisplayedNotification(CALL_NOTIFICATION_ID),
+    showNewDeviceNotification: (title) => displayNewDeviceNotification(library, title),
 
     cancelAllNotifications() {
       pendingAction = null;
@@ -111,6 +112,22 @@ async function displayChatNotification(
       category: library.AndroidCategory.MESSAGE,
       showTimestamp: true,
     },
+    ios: { sound: 'default' },
+  });
+}
+
+async function displayNewDeviceNotification(library: NotifyKit, title: string): Promise<void> {
+  const channelId = 'security';
+  await library.default.createChannel({
+    id: channelId,
+    name: 'Security alerts',
+    importance: library.AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  await library.default.displayNotification({
+    id: 'new-device',
+    title,
+    android: { channelId, smallIcon: NOTIFICATION_ICON, showTimestamp: true },
     ios: { sound: 'default' },
   });
 }

@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { NewGroupCallScreen } from '../screens/calls/NewGroupCallScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { AddContactScreen } from '../screens/contacts/AddContactScreen';
+import { ContactDetailsScreen } from '../screens/contacts/ContactDetailsScreen';
+import { DeviceReviewScreen } from '../screens/devices/DeviceReviewScreen';
+import { DevicesScreen } from '../screens/devices/DevicesScreen';
 import { LocationMapScreen } from '../screens/location/LocationMapScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { BlockedContactsScreen } from '../screens/settings/BlockedContactsScreen';
@@ -10,6 +13,8 @@ import { DiagnosticsScreen } from '../screens/settings/DiagnosticsScreen';
 import { KeysScreen } from '../screens/settings/KeysScreen';
 import { ShortcutRequestScreen } from '../screens/shortcuts/ShortcutRequestScreen';
 import { ShortcutsScreen } from '../screens/shortcuts/ShortcutsScreen';
+import { VerificationScreen } from '../screens/verification/VerificationScreen';
+import { BrandLayout } from './BrandLayout';
 import type { MainParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -26,6 +31,10 @@ export function MainNavigator(): ReactElement {
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="LocationMap" component={LocationMapScreen} />
         <Stack.Screen name="AddContact" component={AddContactScreen} />
+        <Stack.Screen name="ContactDetails" component={ContactDetailsScreen} />
+        <Stack.Screen name="Verification" component={VerificationScreen} layout={BrandLayout} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="DeviceReview" component={DeviceReviewScreen} layout={BrandLayout} />
         <Stack.Screen name="NewGroupCall" component={NewGroupCallScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Keys" component={KeysScreen} />

@@ -16,6 +16,7 @@ import { ContactsScreen } from '../screens/contacts/ContactsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { sizes, typography, useColors } from '../theme';
 import type { TabParamList } from './routes';
+import { useDeviceReview } from './use-device-review';
 import { useNotificationNavigation } from './use-notification-navigation';
 import { useShortcutNavigation } from './use-shortcut-links';
 
@@ -26,6 +27,7 @@ export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   // The tabs stay mounted at the bottom of the stack, so they handle requests from outside the app.
   useNotificationNavigation();
+  useDeviceReview();
   useShortcutNavigation();
 
   return (

@@ -26,6 +26,10 @@ export type MainParamList = {
   /** A live location moves on from `position`. */
   LocationMap: { messageSequence: number; position: Position; senderName: string };
   AddContact: undefined;
+  ContactDetails: { accountId: string };
+  Verification: { accountId: string };
+  Devices: undefined;
+  DeviceReview: undefined;
   NewGroupCall: undefined;
   EditProfile: undefined;
   Keys: undefined;

@@ -21,12 +21,14 @@ export interface CallAction {
 
 export type NotificationAction = { kind: 'openChat'; conversationId: string } | CallAction;
 
-/** Local notifications: one for each conversation and one for the ringing call. */
+/** Local notifications: one for each conversation, one for the ringing call, one for a new device. */
 export interface Notifications {
   showChatNotification: (notification: ChatNotification) => Promise<void>;
   cancelChatNotification: (conversationId: string) => Promise<void>;
   showCallNotification: (notification: CallNotification) => Promise<void>;
   cancelCallNotification: () => Promise<void>;
+  /** A press opens the app, where a banner leads to the device. */
+  showNewDeviceNotification: (title: string) => Promise<void>;
   /** Also discards an action that no listener has received. */
   cancelAllNotifications: () => Promise<void>;
   hasNotifications: () => Promise<boolean>;

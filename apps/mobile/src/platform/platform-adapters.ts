@@ -1,4 +1,5 @@
 import type { CryptoPrimitives } from '@alcove/crypto';
+import type { AddressBook } from './address-book';
 import type { AppState } from './app-state';
 import type { AssistantShortcuts } from './assistant-shortcuts';
 import type { CallMedia, CallVideoView } from './call-media';
@@ -13,6 +14,7 @@ import type { KeyValueStorage } from './key-value-storage';
 import type { Keystore } from './keystore';
 import type { LocationMap } from './location-map';
 import type { LockScreen } from './lock-screen';
+import type { Nfc } from './nfc';
 import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
 import type { PushService } from './push-service';
@@ -31,6 +33,8 @@ export interface PlatformAdapters {
   readonly deviceInfo: DeviceInfo;
   readonly clipboard: Clipboard;
   readonly permissions: Permissions;
+  readonly addressBook: AddressBook;
+  readonly nfc: Nfc;
   readonly foregroundService: ForegroundService;
   readonly push: PushService;
   readonly localNotifications: Notifications;

@@ -125,11 +125,19 @@ export const sizes = {
   listRow: 68,
   largeCodeBox: 76,
   composerMaxHeight: 124,
+  illustration: 160,
   emptyStateButtonWidth: 220,
   emptyStateTextWidth: 280,
 } as const;
 
-export const iconSizes = { tiny: 12, small: 16, medium: 18, regular: 22, large: 28 } as const;
+export const iconSizes = {
+  tiny: 12,
+  small: 16,
+  medium: 18,
+  regular: 22,
+  large: 28,
+  huge: 96,
+} as const;
 
 export const avatarSizes = { small: 32, regular: 40, medium: 56, large: 80, huge: 132 } as const;
 

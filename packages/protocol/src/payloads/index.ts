@@ -5,3 +5,4 @@ export * from './location';
 export * from './messaging';
 export * from './payload';
 export * from './profile';
+export * from './verification';

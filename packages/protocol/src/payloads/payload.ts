@@ -6,6 +6,7 @@ import { deliveryPayloadSchema } from './delivery';
 import { locationPayloadSchema } from './location';
 import { messagingPayloadSchema } from './messaging';
 import { profilePayloadSchema } from './profile';
+import { verificationPayloadSchema } from './verification';
 
 /** The decoder allocates a collection at its announced length, before it reads any element. */
 const DECODER_LIMITS = { maxArrayLength: 256, maxMapLength: 64 };
@@ -16,6 +17,7 @@ const payloadSchema = z.discriminatedUnion('kind', [
   locationPayloadSchema,
   messagingPayloadSchema,
   profilePayloadSchema,
+  verificationPayloadSchema,
 ]);
 export type Payload = z.infer<typeof payloadSchema>;
 export type PayloadOf<Kind extends Payload['kind']> = Extract<Payload, { kind: Kind }>;

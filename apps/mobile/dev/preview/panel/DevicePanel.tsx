@@ -16,6 +16,7 @@ export function DevicePanel({ controls, onRestart }: DevicePanelProps): ReactEle
     <>
       <div className="row">
         <Checkbox label="Online" defaultChecked onChange={controls.setOnline} />
+        <Checkbox label="NFC" defaultChecked onChange={controls.setNfcEnabled} />
         <Checkbox
           label="In foreground"
           defaultChecked

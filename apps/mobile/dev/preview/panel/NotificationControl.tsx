@@ -4,15 +4,19 @@ import { Checkbox } from './Checkbox';
 
 export function NotificationControl({ controls }: { controls: SystemControls }): ReactElement {
   const { onNotificationsChange, getNotifications, pressNotificationAction } = controls;
-  const { chats, call } = useSyncExternalStore(onNotificationsChange, getNotifications);
+  const { chats, call, newDeviceTitle } = useSyncExternalStore(
+    onNotificationsChange,
+    getNotifications,
+  );
   return (
     <details>
-      <summary>Notifications ({chats.length + (call ? 1 : 0)})</summary>
+      <summary>Notifications ({[...chats, call, newDeviceTitle].filter(Boolean).length})</summary>
       <div className="row">
         <Checkbox label="Locked" defaultChecked={false} onChange={controls.setLocked} />
         <button onClick={controls.triggerIncomingCall}>Push a call</button>
         <button onClick={controls.triggerMessage}>Push a message</button>
       </div>
+      {newDeviceTitle && <div className="row">{newDeviceTitle}</div>}
       {call && (
         <div className="row">
           {call.title} {call.callerName}

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { createDevServerClient } from '../dev-server-client';
 import { DeviceFrame } from './DeviceFrame';
 import { LastSmsCode } from './LastSmsCode';
+import { listDeviceControls } from './list-device-controls';
 import { TimeControl } from './TimeControl';
 
 export function Preview({ serverUrl }: { serverUrl: string }): ReactElement {
@@ -22,6 +23,10 @@ export function Preview({ serverUrl }: { serverUrl: string }): ReactElement {
             <li key={phone}>{formatPhoneNumber(phone)}</li>
           ))}
         </ul>
+        <h2>NFC</h2>
+        <button onClick={() => listDeviceControls().forEach((controls) => controls.tapNfc())}>
+          Tap the phones together
+        </button>
         <h2>Advance time</h2>
         <TimeControl devServer={devServer} />
       </aside>

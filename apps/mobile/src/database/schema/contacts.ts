@@ -16,6 +16,7 @@ export const contacts = sqliteTable('contacts', {
   /** The number in the person's profile, until the relay has confirmed or refuted it. */
   claimedPhoneE164: text('claimed_phone_e164'),
   localName: text('local_name'),
+  addressBookName: text('address_book_name'),
   profileName: text('profile_name'),
   avatar: messagePack('avatar').$type<FileReference>(),
   organizationName: text('organization_name'),

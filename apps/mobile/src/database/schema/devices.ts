@@ -32,6 +32,8 @@ export const devices = sqliteTable(
     name: text('name'),
     createdAt: integer('created_at').notNull(),
     lastSeenAt: integer('last_seen_at').notNull(),
+    /** Null for a device that retired through disuse, which is active again when it connects. */
+    removedAt: integer('removed_at'),
     identityPublicKey: bytes('identity_public_key').notNull(),
     pqPublicKey: bytes('pq_public_key').notNull(),
   },

@@ -16,6 +16,8 @@ import {
 } from './notification-policy';
 import { subscribeToUnreadCounts } from './unread-counts';
 
+const NEW_DEVICE_TITLE = 'A new device signed in with your number';
+
 interface NotificationState {
   /** The conversation of a pressed notification, kept until the navigation can open it. */
   requestedConversationId: string | null;
@@ -29,6 +31,7 @@ export interface NotificationService {
   setVisibleConversation: (conversationId: string | null) => void;
   /** Ends what `PushService.reportIncomingCall` started. */
   dismissIncomingCall: () => void;
+  reportNewDevice: () => void;
   onCallAction: (listener: (action: CallAction) => void) => Unsubscribe;
   dispose: () => Promise<void>;
 }
@@ -127,6 +130,10 @@ export function createNotificationService(dependencies: Dependencies): Notificat
       visibleConversationId = conversationId;
     },
     dismissIncomingCall: () => updateCallNotification(null),
+    reportNewDevice() {
+      if (appState.getStatus() === 'active') return;
+      enqueueIfPermitted(() => localNotifications.showNewDeviceNotification(NEW_DEVICE_TITLE));
+    },
     onCallAction: (listener) => events.on('callAction', listener),
     async dispose() {
       for (const unsubscribe of subscriptions) unsubscribe();

@@ -6,6 +6,7 @@ import { BADGE_LABELS } from '../../components/SecurityBadge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Conversation } from '../../features/messaging/conversation-queries';
+import { useMainNavigation } from '../../navigation/routes';
 import { useSettings } from '../../store/app-context';
 import { maxFontScales, sizes, spacing } from '../../theme';
 import { CallButtons } from '../calls/CallButtons';
@@ -14,10 +15,12 @@ import { ConversationSheet } from '../chats/ConversationSheet';
 import { TRANSPORT_LABELS } from './message-text';
 
 export function ChatHeader({ conversation }: { conversation: Conversation }): ReactElement {
+  const navigation = useMainNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openDetails(): void {
-    setIsSheetOpen(true);
+    if (conversation.type === 'group') setIsSheetOpen(true);
+    else navigation.navigate('ContactDetails', { accountId: conversation.id });
   }
 
   return (

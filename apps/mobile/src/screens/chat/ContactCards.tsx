@@ -5,6 +5,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { isolateText } from '../../components/formatting/names';
 import { NoticeCard } from '../../components/NoticeCard';
 import type { Contact } from '../../features/contacts/contact-queries';
+import { useMainNavigation } from '../../navigation/routes';
 import { useServices } from '../../store/account-context';
 import { useAsyncAction } from '../../store/use-async-action';
 
@@ -14,6 +15,7 @@ interface ContactCardProps {
 
 export function KeyChangeCard({ contact }: ContactCardProps): ReactElement {
   const { accountId, displayName, unacceptedFingerprints } = contact;
+  const navigation = useMainNavigation();
   const [acceptKeyChange] = useAsyncAction(useServices().contacts.acceptKeyChange);
   return (
     <NoticeCard
@@ -26,6 +28,10 @@ export function KeyChangeCard({ contact }: ContactCardProps): ReactElement {
           variant="secondary"
           label="Continue anyway"
           onPress={() => acceptKeyChange(accountId, unacceptedFingerprints)}
+        />
+        <Button
+          label="Verify in person"
+          onPress={() => navigation.navigate('Verification', { accountId })}
         />
       </ButtonRow>
     </NoticeCard>

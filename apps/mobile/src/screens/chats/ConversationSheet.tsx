@@ -8,6 +8,7 @@ import { ContactRow } from '../../components/ContactRow';
 import { Sheet } from '../../components/Sheet';
 import { SheetAction } from '../../components/SheetAction';
 import type { Conversation } from '../../features/messaging/conversation-queries';
+import { useMainNavigation } from '../../navigation/routes';
 import { useServices } from '../../store/account-context';
 import { useAsyncAction } from '../../store/use-async-action';
 import { getDirectContact } from '../chat/direct-contact';
@@ -34,6 +35,7 @@ interface ConversationSheetProps {
 
 /** A conversation's actions, and the members of a group. */
 export function ConversationSheet({ conversation, onClose }: ConversationSheetProps): ReactElement {
+  const navigation = useMainNavigation();
   const { contacts, conversations } = useServices();
   const [operation, setOperation] = useState<ConfirmedOperation | null>(null);
   const contact = getDirectContact(conversation);
@@ -46,6 +48,11 @@ export function ConversationSheet({ conversation, onClose }: ConversationSheetPr
     onClose();
     return contacts.setBlocked(conversation.id, isBlocked);
   });
+
+  function openMember(accountId: string): void {
+    onClose();
+    navigation.navigate('ContactDetails', { accountId });
+  }
 
   if (operation !== null) {
     return (
@@ -69,7 +76,12 @@ export function ConversationSheet({ conversation, onClose }: ConversationSheetPr
       ) : (
         <View>
           {conversation.members.map((member) => (
-            <ContactRow key={member.accountId} contact={member} style={styles.member} />
+            <ContactRow
+              key={member.accountId}
+              contact={member}
+              style={styles.member}
+              onPress={() => openMember(member.accountId)}
+            />
           ))}
         </View>
       )}

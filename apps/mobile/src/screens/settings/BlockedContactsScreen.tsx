@@ -29,7 +29,7 @@ export function BlockedContactsScreen(): ReactElement {
         emptyState={
           <EmptyState
             title="No one is blocked"
-            message="To block someone, touch and hold their chat."
+            message="To block someone, open their chat and tap their name."
           />
         }
       />

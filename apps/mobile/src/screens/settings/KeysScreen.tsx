@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DigitGroups } from '../../components/DigitGroups';
 import { formatDate } from '../../components/formatting/dates';
 import { formatCount } from '../../components/formatting/quantities';
 import { Header } from '../../components/Header';
 import { Heading } from '../../components/Heading';
-import { OutlinedBox } from '../../components/OutlinedBox';
 import { SettingsRow } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -14,6 +12,7 @@ import { Text } from '../../components/Text';
 import { useLifecycle } from '../../store/app-context';
 import { useAsyncValue } from '../../store/use-async-value';
 import { spacing } from '../../theme';
+import { OwnKeyCode } from '../devices/OwnKeyCode';
 import { KeyCheck } from './KeyCheck';
 
 export function KeysScreen(): ReactElement {
@@ -25,12 +24,7 @@ export function KeysScreen(): ReactElement {
         <Text color="textSecondary">
           Your private keys are stored in this phone’s keystore. Alcove never uploads them.
         </Text>
-        <OutlinedBox>
-          <Text variant="labelSmall" color="textSecondary">
-            This phone’s key code
-          </Text>
-          {summary && <DigitGroups label="Key code" digits={summary.numericFingerprint} />}
-        </OutlinedBox>
+        <OwnKeyCode digits={summary?.numericFingerprint} />
       </View>
       <SectionLabel>Keys</SectionLabel>
       <SettingsRow

@@ -7,6 +7,7 @@ import { formatDate } from '../../components/formatting/dates';
 import { useMainNavigation } from '../../navigation/routes';
 import { useLifecycle } from '../../store/app-context';
 import { useAsyncValue } from '../../store/use-async-value';
+import { DevicesSettingsRow } from '../devices/DevicesSettingsRow';
 import { AccountNotice } from '../status/AccountNotice';
 import { BackgroundDeliveryNotice } from '../status/BackgroundDeliveryNotice';
 import { StatusBanners } from '../status/StatusBanners';
@@ -43,6 +44,7 @@ export function SettingsScreen(): ReactElement {
         }
         onPress={() => navigation.navigate('Keys')}
       />
+      <DevicesSettingsRow />
       <SettingsRow title="Blocked people" onPress={() => navigation.navigate('BlockedContacts')} />
 
       <SectionLabel>Preferences</SectionLabel>

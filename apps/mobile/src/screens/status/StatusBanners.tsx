@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../store/account-context';
+import { UnconfirmedDeviceBanner } from '../devices/UnconfirmedDeviceBanner';
 import { LiveShareBanner } from '../location/LiveShareBanner';
 
 /** App-wide conditions, shown below the header of every tab and chat. */
@@ -13,6 +14,7 @@ export function StatusBanners({ conversationId }: { conversationId?: string }): 
   const { isWriteFailing } = useStore(database.store);
   return (
     <>
+      <UnconfirmedDeviceBanner />
       <LiveShareBanner conversationId={conversationId} />
       {isOffline && (
         <Banner

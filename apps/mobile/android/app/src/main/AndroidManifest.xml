@@ -109,6 +109,18 @@
       android:exported="false"
       android:foregroundServiceType="remoteMessaging|microphone|camera|location" />
 
+    <service
+      android:name=".nfc.CardEmulationService"
+      android:exported="true"
+      android:permission="android.permission.BIND_NFC_SERVICE">
+      <intent-filter>
+        <action android:name="android.nfc.cardemulation.action.HOST_APDU_SERVICE" />
+      </intent-filter>
+      <meta-data
+        android:name="android.nfc.cardemulation.host_apdu_service"
+        android:resource="@xml/card_emulation" />
+    </service>
+
     <receiver android:name=".BootReceiver" android:exported="false">
       <intent-filter>
         <action android:name="android.intent.action.BOOT_COMPLETED" />
