@@ -49,6 +49,7 @@ CREATE TABLE `contacts` (
 	`phone_e164` text,
 	`claimed_phone_e164` text,
 	`local_name` text,
+	`address_book_name` text,
 	`profile_name` text,
 	`avatar` blob,
 	`organization_name` text,
@@ -122,6 +123,7 @@ CREATE TABLE `devices` (
 	`name` text,
 	`created_at` integer NOT NULL,
 	`last_seen_at` integer NOT NULL,
+	`removed_at` integer,
 	`identity_public_key` blob NOT NULL,
 	`pq_public_key` blob NOT NULL,
 	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
