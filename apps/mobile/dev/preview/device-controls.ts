@@ -2,6 +2,7 @@ import type { Position } from '@alcove/protocol';
 import type { Lifecycle } from '../../src/application/lifecycle';
 import type { Settings } from '../../src/features/settings/settings-service';
 import type { AppStatus } from '../../src/platform/app-state';
+import type { ConnectionPolicy } from '../../src/platform/connection-policy';
 import type { PermissionName, PermissionStatus } from '../../src/platform/permissions';
 import { setOnline } from './connectivity';
 import type { DeviceOptions } from './device-options';
@@ -15,6 +16,7 @@ import { createSystemControls, type SystemControls } from './system-controls';
  */
 export interface DeviceControls extends NfcControls, SystemControls {
   setOnline: (isOnline: boolean) => void;
+  setConnectionPolicy: (policy: ConnectionPolicy) => void;
   setAppStatus: (status: AppStatus) => void;
   getPermission: (name: PermissionName) => PermissionStatus;
   /** Leaves the app, changes the permission in the system settings, and returns. */
@@ -43,6 +45,7 @@ export function createDeviceControls(
     ...createNfcControls(adapters.nfc),
     ...createSystemControls(adapters),
     setOnline,
+    setConnectionPolicy: (policy) => void Object.assign(adapters.connectionPolicy, policy),
     setAppStatus: (status) => adapters.appState.setStatus(status),
     getPermission: (name) => adapters.permissions.getStatus(name),
     async setPermission(name, status) {

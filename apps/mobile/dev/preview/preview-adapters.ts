@@ -54,7 +54,7 @@ export function createPreviewAdapters(options: DeviceOptions): PreviewAdapters {
     permissions,
     addressBook: createPreviewAddressBook(),
     nfc: createFakeNfc(operatingSystem),
-    connectionPolicy: DIRECT_CONNECTION_POLICY,
+    connectionPolicy: { ...DIRECT_CONNECTION_POLICY },
     LocationMap: GridMap,
     ...createFakeGeolocation(operatingSystem, clock),
     ...createBrowserCallAdapters(),
