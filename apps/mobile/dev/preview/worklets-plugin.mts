@@ -8,7 +8,7 @@ import type { Plugin } from 'vite';
 
 const WORKLET_MODULE_PATHS = [
   /\/apps\/mobile\/src\/.+\.tsx?$/,
-  /\/(@gorhom\/bottom-sheet|react-native-(reanimated|gesture-handler|keyboard-controller))\/.+\.js$/,
+  /\/(@gorhom\/bottom-sheet|react-native-(reanimated|gesture-handler|keyboard-controller|zoom-toolkit))\/.+\.js$/,
 ];
 const WORKLET_USAGE = /['"]worklet['"]|from ['"]react-native-(reanimated|gesture-handler)['"]/;
 const PARSER_PLUGINS_BY_EXTENSION: Record<string, ParserOptions['plugins']> = {

@@ -49,7 +49,16 @@ export const messages = sqliteTable(
     status: text('status', {
       enum: ['queued', 'sending', 'sent', 'delivered', 'read', 'failed', 'awaitingChoice'],
     }).notNull(),
-    failureReason: text('failure_reason', { enum: ['noActiveDevice', 'expired', 'rejected'] }),
+    failureReason: text('failure_reason', {
+      enum: [
+        'noActiveDevice',
+        'expired',
+        'rejected',
+        'uploadFailed',
+        'uploadCancelled',
+        'quotaExceeded',
+      ],
+    }),
     isUnread: integer('is_unread', { mode: 'boolean' }).notNull().default(false),
     /** It came from an unverified key of a contact who had been verified. */
     isFromUnverifiedKey: integer('is_from_unverified_key', { mode: 'boolean' })

@@ -22,8 +22,10 @@ export interface Profile {
 export interface ProfileService {
   /** Null until Profile setup is finished. */
   watchProfile: () => LiveQuery<Profile | null>;
-  /** Sends the change to everyone who has the profile. An omitted `avatar` stays as it is. */
-  saveProfile: (changes: { displayName: string; avatar?: FileReference | null }) => Promise<void>;
+  /** Sends the change to everyone who has the profile. */
+  saveProfile: (changes: { displayName: string }) => Promise<void>;
+  /** The same for an avatar whose blob is uploaded. The profile must exist. */
+  saveAvatar: (transaction: Transaction, avatar: FileReference | null) => Promise<void>;
   /** Queues the profile for those of `accountIds` who lack it. Call it before writing or calling. */
   shareProfile: (transaction: Transaction, accountIds: string[], route: Route) => Promise<void>;
   /** The peer lost its session, so it may have lost the profile too. */
@@ -71,6 +73,12 @@ export function createProfileService(dependencies: Dependencies): ProfileService
       .onConflictDoUpdate({ target: profileRecipients.accountId, set: { transport } });
   }
 
+  async function resendProfile(transaction: Transaction): Promise<void> {
+    for (const { accountId } of await transaction.select().from(profileRecipients)) {
+      await sendProfile(transaction, accountId, selectRoute(getTransportMode()));
+    }
+  }
+
   async function handleTrustChange(transaction: Transaction, change: TrustChange): Promise<void> {
     const { accountId, previousTrust, trust } = change;
     if (accountId !== localDevice.accountId) {
@@ -84,21 +92,19 @@ export function createProfileService(dependencies: Dependencies): ProfileService
 
   return {
     watchProfile: () => database.watchQuery(readProfile),
-    saveProfile: ({ displayName, avatar }) =>
+    saveProfile: ({ displayName }) =>
       database.runTransaction(async (transaction) => {
-        const row = {
-          id: OWN_PROFILE_ID,
-          displayName: displayNameSchema.parse(displayName),
-          avatar,
-        };
+        const row = { id: OWN_PROFILE_ID, displayName: displayNameSchema.parse(displayName) };
         await transaction
           .insert(ownProfile)
           .values(row)
           .onConflictDoUpdate({ target: ownProfile.id, set: row });
-        for (const { accountId } of await transaction.select().from(profileRecipients)) {
-          await sendProfile(transaction, accountId, selectRoute(getTransportMode()));
-        }
+        await resendProfile(transaction);
       }),
+    async saveAvatar(transaction, avatar) {
+      await transaction.update(ownProfile).set({ avatar });
+      await resendProfile(transaction);
+    },
     async shareProfile(transaction, accountIds, route) {
       for (const accountId of accountIds) {
         const queuedOver = (await findRecipient(transaction, accountId))?.transport;

@@ -11,6 +11,9 @@ const FAILURE_REASONS: Record<NonNullable<Message['failureReason']>, string> = {
   noActiveDevice: 'They aren’t signed in on any phone.',
   expired: 'It didn’t reach them within 30 days.',
   rejected: 'The server refused it.',
+  uploadFailed: 'The upload didn’t finish.',
+  uploadCancelled: 'You cancelled the upload.',
+  quotaExceeded: 'Your storage on the server is full. Files free their space after 30 days.',
 };
 
 /** Below an outgoing message that stays undelivered until the user acts. */
