@@ -1,6 +1,8 @@
+import { once } from 'node:events';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createTestDeployment, type RelayInstance } from '../dev/test-deployment';
 import { sendRequest } from '../test/support/http';
+import { startUpload } from '../test/support/start-upload';
 import { signUpDevice } from '../test/support/test-device';
 import { connectSocket } from '../test/support/test-socket';
 
@@ -24,5 +26,23 @@ describe('the production bundle', () => {
 
     expect(await instance.stopProcess('SIGTERM')).toBe(0);
     expect(await disconnectReason).toBe('transport close');
+  });
+
+  it('finishes an upload in progress before it exits', async () => {
+    const instance = await startInstance();
+    const device = await signUpDevice(instance);
+    const { socket } = await connectSocket(instance, device);
+    const { upload, status } = startUpload(instance, device, {
+      'content-length': 2,
+      expect: '100-continue',
+    });
+    await once(upload, 'continue');
+
+    const exitCode = instance.stopProcess('SIGTERM');
+    await expect.poll(() => socket.connected).toBe(false);
+    upload.end('x');
+
+    expect(await status).toBe(204);
+    expect(await exitCode).toBe(0);
   });
 });

@@ -34,7 +34,7 @@ export function createBase64Codec(byteLength: number): z.ZodType<Uint8Array, str
         return base64.decode(text);
       } catch {
         context.issues.push({ code: 'custom', message: 'must be base64', input: text });
-        return z.NEVER;
+        return new Uint8Array();
       }
     },
   });

@@ -5,7 +5,6 @@ import {
   getPhoneNumberCountry,
   listPhoneNumberVariants,
   normalizePhoneNumber,
-  phoneE164Schema,
 } from './phone-number';
 
 describe('normalizePhoneNumber', () => {

@@ -96,7 +96,8 @@ export const envelopes = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.toDevice, table.id] }),
-    uniqueIndex('envelopes_nonce').on(table.nonce, table.fromDevice, table.toDevice),
+    // An expression, so that the planner cannot prefer this index to the primary key.
+    uniqueIndex('envelopes_identity').on(sql`(nonce || from_device || to_device)`),
     index('envelopes_expiry').on(table.expiresAt),
   ],
 );

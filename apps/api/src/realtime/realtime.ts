@@ -87,7 +87,11 @@ export function startRealtime(
     const { accountId, deviceId } = socket.data;
     broadcastEvent({ kind: 'deviceConnected', accountId, deviceId, socketId: socket.id });
     socketsByDeviceId.set(deviceId, socket);
-    socket.on('disconnect', () => socketsByDeviceId.delete(deviceId));
+    socket.on('disconnect', () => {
+      socketsByDeviceId.delete(deviceId);
+      // Otherwise one device could keep any number of transports open.
+      socket.conn.close();
+    });
     void socket.join(deviceId);
     void socketChecks.addItem(socket);
     limitUnsentBytes(socket, limits.maxUnsentBytesPerSocket);

@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
-import { request, type ClientRequest } from 'node:http';
 import { generateRandomId } from '@alcove/crypto';
 import { BLOB_TTL_MS, MAX_BLOB_SIZE_BYTES, UPLOAD_TIMEOUT_MS } from '@alcove/protocol';
-import { describe, expect, onTestFinished } from 'vitest';
+import { describe, expect } from 'vitest';
 import type { TestServer } from '../../dev/test-server';
 import { it, startDedicatedServer } from '../../test/support/fixtures';
 import { sendRequest } from '../../test/support/http';
+import { startUpload } from '../../test/support/start-upload';
 import { signUpDevice, type TestDevice } from '../../test/support/test-device';
 import { primitives } from '../primitives';
 
@@ -17,27 +17,6 @@ async function uploadBlob(device: TestDevice, { content = CONTENT, query = '' } 
   const id = generateRandomId(primitives);
   const { status } = await device.sendRequest(`PUT /files/${id}${query}`, content);
   return { id, status };
-}
-
-/** Sends the headers and the first byte of an upload. */
-function startUpload(
-  { url }: TestServer,
-  { sessionToken }: TestDevice,
-  headers: Record<string, string | number>,
-): { id: string; upload: ClientRequest; status: Promise<unknown> } {
-  const id = generateRandomId(primitives);
-  const upload = request(`${url}/files/${id}`, {
-    method: 'PUT',
-    headers: { authorization: `Bearer ${sessionToken}`, ...headers },
-  });
-  onTestFinished(() => {
-    upload.destroy();
-  });
-  const status = new Promise((resolve) => {
-    upload.on('response', ({ statusCode }) => resolve(statusCode)).on('error', resolve);
-  });
-  upload.write('x');
-  return { id, upload, status };
 }
 
 async function countBlobs(server: TestServer): Promise<number> {

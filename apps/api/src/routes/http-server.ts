@@ -53,7 +53,8 @@ function createErrorResponse(error: FastifyError | RequestError): ErrorResponse 
 
 function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const response = createErrorResponse(error);
-  if (response.code === 'serverError' && !request.socket.destroyed) {
+  const hasClientAborted = reply.raw.destroyed;
+  if (response.code === 'serverError' && !hasClientAborted) {
     request.log.error({ err: error }, 'request failed');
   }
   if (response.retryAfterMs !== undefined) {
@@ -81,6 +82,12 @@ export function createHttpServer({ logStream, trustedProxies }: HttpServerOption
     .addHook('onRequest', (_request, reply, done) => {
       // A phone's HTTP cache is not encrypted, and replies show who its contacts are.
       reply.header('cache-control', 'no-store');
+      done();
+    })
+    .addHook('onResponse', (request, _reply, done) => {
+      // `close` ends only the connections that are idle then, and waits for the others.
+      const nodeServer = request.server.server;
+      if (!nodeServer.listening) nodeServer.closeIdleConnections();
       done();
     })
     .withTypeProvider<ZodTypeProvider>();

@@ -20,11 +20,11 @@ async function startLoad({ deployment, first, second }: TestCluster) {
     directions.reduce((total, { sender }) => total + sender.getStoredCount(), 0);
 
   return {
-    async waitForProgress() {
+    waitForProgress: async () => {
       await expect.poll(countStored).toBeGreaterThan(countStored() + ENVELOPES_BETWEEN_FAULTS);
     },
     /** Stops the load, waits until the queues are empty, and lists the numbers in each direction. */
-    async finishLoad() {
+    finishLoad: async () => {
       await Promise.all(directions.map(({ sender }) => sender.stopSending()));
       await expect.poll(() => deployment.executeSql('select from envelopes')).toEqual([]);
       return {

@@ -22,7 +22,7 @@ export async function sendRequest(
   const isRaw = body instanceof Uint8Array || typeof body === 'string' || body === undefined;
   const response = await fetch(url + path, {
     method,
-    body: isRaw ? body : JSON.stringify(body),
+    body: isRaw ? (body as RequestInit['body']) : JSON.stringify(body),
     headers: {
       ...(sessionToken !== undefined && { authorization: `Bearer ${sessionToken}` }),
       ...(!isRaw && { 'content-type': 'application/json' }),
