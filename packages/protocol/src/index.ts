@@ -1,4 +1,6 @@
+export * from './bluetooth';
 export * from './display-name';
+export * from './file-name';
 export * from './ids';
 export * from './limits';
 export * from './one-time-code';

@@ -141,7 +141,7 @@ export class TestClient {
     await this.waitUntilConnected();
     await waitUntil(async () => {
       const [[prekeyCount, pendingCount] = []] = await this.executeSql(
-        'SELECT count(*), count(pending_upload) FROM prekeys',
+        'SELECT count(*), sum(NOT is_uploaded) FROM prekeys',
       );
       return Number(prekeyCount) > ONE_TIME_PREKEY_TARGET_COUNT && pendingCount === 0;
     });

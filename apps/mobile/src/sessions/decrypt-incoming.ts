@@ -19,7 +19,7 @@ import { deleteSurplusSessions, findSession, storeSendingSession } from './sessi
 export interface DecryptedEnvelope {
   plaintext: Uint8Array;
   isCallProtected: boolean;
-  isNewSession: boolean;
+  hasUsedOneTimePrekey: boolean;
 }
 
 interface Dependencies {
@@ -44,7 +44,7 @@ export async function decryptIncoming(
   if (storedSession) {
     const { session, plaintext } = decryptEnvelope(crypto, storedSession, input);
     await storeSendingSession(transaction, session);
-    return { plaintext, isCallProtected, isNewSession: false };
+    return { plaintext, isCallProtected, hasUsedOneTimePrekey: false };
   }
 
   const replayCount = await transaction.$count(
@@ -67,5 +67,5 @@ export async function decryptIncoming(
     await transaction.delete(prekeys).where(eq(prekeys.id, oneTimePrekeyId));
   await storeSendingSession(transaction, session);
   await deleteSurplusSessions(transaction, sender.id);
-  return { plaintext, isCallProtected, isNewSession: true };
+  return { plaintext, isCallProtected, hasUsedOneTimePrekey: oneTimePrekeyId !== null };
 }

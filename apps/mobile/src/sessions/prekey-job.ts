@@ -12,7 +12,7 @@ import type { Clock } from '../platform/clock';
 import { createBackgroundJob, type BackgroundJob } from '../scheduling/background-job';
 import {
   addPrekey,
-  findSignedPrekeyCreationTime,
+  findCurrentSignedPrekey,
   markUploaded,
   readPendingUpload,
   retireClaimedPrekeys,
@@ -41,8 +41,8 @@ export function createPrekeyJob(dependencies: PrekeyDependencies): BackgroundJob
   }
 
   async function getRotationTime(): Promise<number> {
-    const createdAt = await database.runQuery(findSignedPrekeyCreationTime);
-    return createdAt === undefined ? 0 : createdAt + SIGNED_PREKEY_ROTATION_MS;
+    const signedPrekey = await database.runQuery(findCurrentSignedPrekey);
+    return signedPrekey ? signedPrekey.createdAt + SIGNED_PREKEY_ROTATION_MS : 0;
   }
 
   async function refillOneTimePrekeys(): Promise<void> {

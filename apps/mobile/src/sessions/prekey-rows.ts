@@ -1,6 +1,11 @@
-import { generatePrekey, type CryptoPrimitives, type Identity } from '@alcove/crypto';
+import {
+  generatePrekey,
+  type CryptoPrimitives,
+  type Identity,
+  type PublicPrekey,
+} from '@alcove/crypto';
 import { PREKEY_RETENTION_MS, type PrekeyUpload } from '@alcove/protocol';
-import { and, desc, eq, isNotNull, isNull, lt, lte, notInArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, lte, notInArray, type SQL } from 'drizzle-orm';
 import type { Reader, Transaction } from '../database/database';
 import { prekeys } from '../database/schema/sessions';
 
@@ -19,10 +24,7 @@ export async function addPrekey(
     .returning({ id: prekeys.id })
     .get();
   const { privatePrekey, publicPrekey } = generatePrekey(crypto, identity, kind, id);
-  await transaction
-    .update(prekeys)
-    .set({ privatePrekey, pendingUpload: publicPrekey })
-    .where(eq(prekeys.id, id));
+  await transaction.update(prekeys).set({ privatePrekey, publicPrekey }).where(eq(prekeys.id, id));
 }
 
 export async function findPrivatePrekey(
@@ -39,28 +41,29 @@ export async function findPrivatePrekey(
   return row?.privatePrekey ?? null;
 }
 
-export async function findSignedPrekeyCreationTime(reader: Reader): Promise<number | undefined> {
-  const row = await reader
-    .select({ createdAt: prekeys.createdAt })
+export function findCurrentSignedPrekey(
+  reader: Reader,
+): Promise<{ publicPrekey: PublicPrekey | null; createdAt: number } | undefined> {
+  return reader
+    .select({ publicPrekey: prekeys.publicPrekey, createdAt: prekeys.createdAt })
     .from(prekeys)
     .where(eq(prekeys.kind, 'signed'))
     .orderBy(desc(prekeys.id))
     .get();
-  return row?.createdAt;
 }
 
 export async function readPendingUpload(reader: Reader): Promise<PrekeyUpload | null> {
   const rows = await reader
     .select()
     .from(prekeys)
-    .where(isNotNull(prekeys.pendingUpload))
+    .where(eq(prekeys.isUploaded, false))
     .orderBy(prekeys.id);
   if (rows.length === 0) return null;
   const upload: PrekeyUpload = { oneTimePrekeys: [] };
-  for (const { kind, pendingUpload } of rows) {
-    if (!pendingUpload) continue;
-    if (kind === 'signed') upload.signedPrekey = pendingUpload;
-    else upload.oneTimePrekeys.push(pendingUpload);
+  for (const { kind, publicPrekey } of rows) {
+    if (!publicPrekey) continue;
+    if (kind === 'signed') upload.signedPrekey = publicPrekey;
+    else upload.oneTimePrekeys.push(publicPrekey);
   }
   return upload;
 }
@@ -70,10 +73,7 @@ export async function markUploaded(
   upload: PrekeyUpload,
   time: number,
 ): Promise<void> {
-  await transaction
-    .update(prekeys)
-    .set({ pendingUpload: null })
-    .where(isNotNull(prekeys.pendingUpload));
+  await transaction.update(prekeys).set({ isUploaded: true }).where(eq(prekeys.isUploaded, false));
   if (upload.signedPrekey) {
     await retirePrekeys(transaction, 'signed', lt(prekeys.id, upload.signedPrekey.id), time);
   }

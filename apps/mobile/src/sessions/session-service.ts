@@ -108,7 +108,7 @@ export function createSessionService(dependencies: Dependencies): SessionService
     async decryptEnvelope(transaction, sender, envelope) {
       try {
         const decrypted = await decryptIncoming(transaction, dependencies, sender, envelope);
-        if (decrypted.isNewSession) transaction.afterCommit(prekeyJob.requestRun);
+        if (decrypted.hasUsedOneTimePrekey) transaction.afterCommit(prekeyJob.requestRun);
         return decrypted;
       } catch (error) {
         if (error instanceof DecryptionError) return undefined;

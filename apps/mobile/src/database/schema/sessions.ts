@@ -8,8 +8,8 @@ export const prekeys = sqliteTable('prekeys', {
   id: integer('id').primaryKey({ autoIncrement: true }),
   kind: text('kind', { enum: ['signed', 'oneTime'] }).notNull(),
   privatePrekey: bytes('private_prekey').notNull(),
-  /** Null once the relay has accepted it. */
-  pendingUpload: messagePack('pending_upload').$type<PublicPrekey>(),
+  publicPrekey: messagePack('public_prekey').$type<PublicPrekey>(),
+  isUploaded: integer('is_uploaded', { mode: 'boolean' }).notNull().default(false),
   createdAt: integer('created_at').notNull(),
   /** When it was replaced, or first missing from the relay's list. */
   retiredAt: integer('retired_at'),
