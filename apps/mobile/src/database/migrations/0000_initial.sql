@@ -22,6 +22,12 @@ CREATE UNIQUE INDEX `blobs_message_sequence_unique` ON `blobs` (`message_sequenc
 CREATE UNIQUE INDEX `blobs_avatar_account_id_unique` ON `blobs` (`avatar_account_id`);--> statement-breakpoint
 CREATE INDEX `blobs_state` ON `blobs` (`state`,`message_sequence`);--> statement-breakpoint
 CREATE INDEX `blobs_owner` ON `blobs` (`message_sequence`,`avatar_account_id`);--> statement-breakpoint
+CREATE TABLE `discovery_keys` (
+	`device_id` text PRIMARY KEY NOT NULL,
+	`key` blob NOT NULL,
+	FOREIGN KEY (`device_id`) REFERENCES `devices`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `calls` (
 	`message_sequence` integer PRIMARY KEY NOT NULL,
 	`call_id` text NOT NULL,
@@ -225,7 +231,8 @@ CREATE TABLE `prekeys` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`kind` text NOT NULL,
 	`private_prekey` blob NOT NULL,
-	`pending_upload` blob,
+	`public_prekey` blob,
+	`is_uploaded` integer DEFAULT false NOT NULL,
 	`created_at` integer NOT NULL,
 	`retired_at` integer
 );
