@@ -41,6 +41,6 @@ export function createCoreServices(context: AccountContext): CoreServices {
   const devices = createDeviceDirectory({ ...context, api });
   const presence = createPresenceSubscription({ ...context, connection, devices });
   const sessions = createSessionService({ ...context, api, connection });
-  const outbox = createOutbox({ ...context, devices });
+  const outbox = createOutbox({ ...context, connection, devices });
   return { api, connection, devices, presence, sessions, outbox };
 }

@@ -1,5 +1,5 @@
 import { BLUETOOTH_DELIVERY_TIMEOUT_MS } from '@alcove/protocol';
-import { and, eq, lte, min } from 'drizzle-orm';
+import { and, eq, gt, lte, min } from 'drizzle-orm';
 import type { Reader, Transaction } from '../database/database';
 import { outboxEntries, outboxPayloads } from '../database/schema/delivery';
 import type { Clock } from '../platform/clock';
@@ -9,6 +9,7 @@ import type { TransportMode } from './route';
 export interface DeadlineContext {
   clock: Clock;
   getTransportMode: () => TransportMode;
+  isConnected: () => boolean;
   reportProgress: ReportProgress;
 }
 
@@ -17,19 +18,22 @@ export async function applyDeadlines(
   transaction: Transaction,
   context: DeadlineContext,
 ): Promise<number | undefined> {
-  const { clock, getTransportMode, reportProgress } = context;
+  const { clock, getTransportMode, isConnected, reportProgress } = context;
+  const time = clock.getTime();
   const expiredPayloads = await transaction
     .delete(outboxPayloads)
-    .where(lte(outboxPayloads.expiresAt, clock.getTime()))
+    .where(lte(outboxPayloads.expiresAt, time))
     .returning({ payloadId: outboxPayloads.id });
   for (const { payloadId } of expiredPayloads) {
     await reportProgress(transaction, { payloadId, status: 'failed', failureReason: 'expired' });
   }
 
+  // While offline only Bluetooth can deliver, so the automatic fallback waits for the connection.
+  const canFallBack = isConnected() ? undefined : eq(outboxPayloads.fallback, 'askUser');
   const timedOutPayloads = await transaction
     .update(outboxPayloads)
     .set({ fallbackAt: null })
-    .where(lte(outboxPayloads.fallbackAt, clock.getTime()))
+    .where(and(lte(outboxPayloads.fallbackAt, time), canFallBack))
     .returning({ payloadId: outboxPayloads.id, fallback: outboxPayloads.fallback });
   for (const { payloadId, fallback } of timedOutPayloads) {
     // The stricter of two modes applies: the one at sending and the one now.
@@ -40,7 +44,7 @@ export async function applyDeadlines(
       await reportProgress(transaction, { payloadId, status: 'awaitingChoice' });
     }
   }
-  return findNextDeadline(transaction);
+  return findNextDeadline(transaction, time);
 }
 
 /** Moves a Bluetooth payload to the internet, for which it is encrypted again. */
@@ -59,12 +63,13 @@ export function computeFallbackTime(clock: Clock): number {
   return clock.getTime() + BLUETOOTH_DELIVERY_TIMEOUT_MS;
 }
 
-async function findNextDeadline(reader: Reader): Promise<number | undefined> {
+async function findNextDeadline(reader: Reader, time: number): Promise<number | undefined> {
   const deadlines: number[] = [];
   for (const column of [outboxPayloads.expiresAt, outboxPayloads.fallbackAt]) {
     const row = await reader
       .select({ time: min(column) })
       .from(outboxPayloads)
+      .where(gt(column, time))
       .get();
     if (row?.time) deadlines.push(row.time);
   }

@@ -1,5 +1,5 @@
 // What the outbox does with each kind of reply: an ack, a delivery receipt and a resend request.
-import { MAX_RESEND_COUNT, type AckStatus } from '@alcove/protocol';
+import { MAX_RESEND_COUNT } from '@alcove/protocol';
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/database';
 import { outboxEntries, outboxPayloads, outboxRecipients } from '../database/schema/delivery';
@@ -12,14 +12,14 @@ import {
   failPayloadIfUnused,
   matchAccountEntries,
 } from './outbox-rows';
-import type { TransportKind } from './transport';
+import type { SendStatus, TransportKind } from './transport';
 
 export interface Ack {
   payloadId: string;
   recipient: Device;
   nonce: string;
   transport: TransportKind;
-  status: AckStatus;
+  status: SendStatus;
 }
 
 export async function applyAck(
@@ -33,7 +33,8 @@ export async function applyAck(
   const isEntry = and(eq(outboxEntries.deviceId, recipient.id), eq(outboxEntries.nonce, nonce));
 
   if (status === 'retry') {
-    await reportProgress(transaction, { payloadId, status: 'queued', transport });
+    // The payload may have moved to another transport while this envelope was in flight.
+    await reportProgress(transaction, { payloadId, status: 'queued' });
   } else if (status === 'rejected') {
     await transaction.delete(outboxEntries).where(isEntry);
     await closeRecipient(transaction, payloadId, recipient.accountId);
@@ -41,7 +42,7 @@ export async function applyAck(
       payloadId,
       failureReason: 'rejected',
     });
-  } else if (transport === 'bluetooth') {
+  } else if (status === 'delivered') {
     await applyDeliveryReceipt(transaction, reportProgress, recipient, [payloadId]);
     await resolveRemainingCopies(transaction, context, payloadId, recipient.accountId);
   } else {

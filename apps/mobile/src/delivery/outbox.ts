@@ -7,6 +7,7 @@ import {
 } from '@alcove/protocol';
 import { eq } from 'drizzle-orm';
 import { createNanoEvents } from 'nanoevents';
+import type { RelayConnection } from '../api/relay-connection';
 import type { Database, Transaction } from '../database/database';
 import { outboxPayloads } from '../database/schema/delivery';
 import type { Device } from '../database/schema/devices';
@@ -57,6 +58,7 @@ export interface Outbox {
 
 interface Dependencies {
   clock: Clock;
+  connection: Pick<RelayConnection, 'store'>;
   crypto: CryptoPrimitives;
   database: Database;
   devices: Pick<DeviceDirectory, 'onTrustChange'>;
@@ -66,10 +68,11 @@ interface Dependencies {
 }
 
 export function createOutbox(dependencies: Dependencies): Outbox {
-  const { clock, crypto, database, devices, diagnostics, getTransportMode } = dependencies;
+  const { clock, connection, crypto, database, devices, diagnostics, getTransportMode } =
+    dependencies;
   const events = createNanoEvents<{ entriesReady: () => void }>();
   const progress = createTransactionEvent<DeliveryProgress>();
-  const context = { clock, getTransportMode, reportProgress: progress.emitEvent };
+  const context = { clock, getTransportMode, isConnected, reportProgress: progress.emitEvent };
   const fanOut = createFanOut(dependencies.localDevice, progress.emitEvent);
   let nextDeadline: number | undefined;
   const deadlineJob = createBackgroundJob({
@@ -83,6 +86,10 @@ export function createOutbox(dependencies: Dependencies): Outbox {
         return nextDeadline;
       }),
   });
+
+  function isConnected(): boolean {
+    return connection.store.getState().status === 'connected';
+  }
 
   function reportEntriesReady(): void {
     events.emit('entriesReady');
@@ -125,6 +132,9 @@ export function createOutbox(dependencies: Dependencies): Outbox {
   devices.onTrustChange(async (transaction, { accountId, trust }) => {
     await fanOut.updateAccount(transaction, accountId, trust);
     transaction.afterCommit(reportEntriesReady);
+  });
+  connection.store.subscribe(() => {
+    if (isConnected()) deadlineJob.requestRun();
   });
   deadlineJob.requestRun();
 
