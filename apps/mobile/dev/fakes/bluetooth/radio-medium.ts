@@ -1,0 +1,31 @@
+import { createNanoEvents } from 'nanoevents';
+
+/** `address` is always the peripheral's. */
+export type RadioSignal =
+  | { kind: 'advertisement'; address: string; serviceUuid: string; mtu: number }
+  | { kind: 'subscription'; address: string; connectionId: string; uuid: string; mtu: number }
+  | { kind: 'write'; connectionId: string; uuid: string; valueBase64: string }
+  | { kind: 'notification'; connectionId: string; valueBase64: string }
+  | { kind: 'disconnection'; connectionId: string };
+
+/** Delivers each signal to every other phone, asynchronously and in order. */
+export interface RadioMedium {
+  sendSignal: (signal: RadioSignal) => void;
+  onSignal: (listener: (signal: RadioSignal) => void) => void;
+}
+
+const processEvents = createNanoEvents<{
+  signal: (signal: RadioSignal, source: RadioMedium) => void;
+}>();
+
+/** Connects the phones of one process. */
+export function createProcessMedium(): RadioMedium {
+  const medium: RadioMedium = {
+    sendSignal: (signal) => queueMicrotask(() => processEvents.emit('signal', signal, medium)),
+    onSignal: (listener) =>
+      processEvents.on('signal', (signal, source) => {
+        if (source !== medium) listener(signal);
+      }),
+  };
+  return medium;
+}
