@@ -69,6 +69,7 @@ export {
   FILE_CHUNK_BYTES,
   getEncryptedFileSize,
   listFileChunks,
+  type FileChunk,
   type FileSecrets,
 } from './file-encryption';
 

@@ -7,6 +7,10 @@ import { createSqlite } from '../../src/native/sqlite';
 import type { PlatformAdapters } from '../../src/platform/platform-adapters';
 import { DIRECT_CONNECTION_POLICY } from '../direct-connection-policy';
 import {
+  createFakeAttachmentAdapters,
+  type FakeAttachmentLibraries,
+} from './attachments/fake-attachment-adapters';
+import {
   createFakeCallMedia,
   type FakeCallMedia,
   FakeCallVideoView,
@@ -28,7 +32,10 @@ import { FaultInjector } from './fault-injector';
 import { createFakeNfc, type FakeNfc } from './nfc/fake-nfc';
 
 export interface FakeAdapters
-  extends Omit<PlatformAdapters, keyof FakeSystemAdapters>, FakeSystemAdapters {
+  extends
+    Omit<PlatformAdapters, keyof FakeSystemAdapters>,
+    FakeAttachmentLibraries,
+    FakeSystemAdapters {
   readonly faults: FaultInjector;
   readonly keychain: FakeKeychain;
   readonly geolocationService: FakeGeolocationService;
@@ -54,6 +61,8 @@ export interface FakeAdapterOptions {
 export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
   const { serverUrl, storage, clock = new FakeClock() } = options;
   const faults = new FaultInjector();
+  const appState = new FakeAppState();
+  const fileSystem = createFileSystem(new FakeReactNativeFs(storage, faults));
   const keychain = new FakeKeychain(storage.operatingSystem, storage.keychainItems, faults);
 
   return {
@@ -63,10 +72,10 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     clock,
     crypto: createCryptoPrimitives(nodeCrypto),
     keystore: createKeystore(keychain),
-    fileSystem: createFileSystem(new FakeReactNativeFs(storage, faults)),
+    fileSystem,
     sqlite: createSqlite(new FakeOpSqlite(faults, options.isFlushingEnabled)),
     keyValueStorage: createKeyValueStorage(new FakeAsyncStorage(storage.asyncStorageItems, faults)),
-    appState: new FakeAppState(),
+    appState,
     deviceInfo: new FakeDeviceInfo(storage.operatingSystem),
     clipboard: new FakeClipboard(),
     addressBook: new FakeAddressBook(),
@@ -77,6 +86,7 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     connectionPolicy: DIRECT_CONNECTION_POLICY,
     LocationMap: null,
     ...createFakeGeolocation(storage.operatingSystem, clock),
+    ...createFakeAttachmentAdapters({ appState, faults, fileSystem, storage }),
     ...createFakeSystemAdapters(),
   };
 }

@@ -13,6 +13,7 @@ import {
 import { FakeKeychain } from '../fakes/fake-keychain';
 import { createFakeSystemAdapters, type FakeSystemAdapters } from '../fakes/fake-system-adapters';
 import { createFakeNfc, type FakeNfc } from '../fakes/nfc/fake-nfc';
+import { createBrowserAttachmentAdapters } from './attachments/browser-attachment-adapters';
 import { createBrowserFileSystem, SYSTEM_DIRECTORIES } from './browser-file-system';
 import { BrowserPermissions } from './browser-permissions';
 import { createBrowserSqlite } from './browser-sqlite';
@@ -57,6 +58,7 @@ export function createPreviewAdapters(options: DeviceOptions): PreviewAdapters {
     connectionPolicy: { ...DIRECT_CONNECTION_POLICY },
     LocationMap: GridMap,
     ...createFakeGeolocation(operatingSystem, clock),
+    ...createBrowserAttachmentAdapters(fileSystem),
     ...createBrowserCallAdapters(),
     ...createFakeSystemAdapters(),
   };

@@ -34,9 +34,10 @@ import {
   createVoiceVerificationService,
   type VoiceVerificationService,
 } from '../features/voice-verification/voice-verification-service';
+import { createAttachmentServices, type AttachmentServices } from './attachment-services';
 import type { AccountContext, CoreServices } from './core-services';
 
-export interface FeatureServices {
+export interface FeatureServices extends AttachmentServices {
   contacts: ContactService;
   contactMatching: ContactMatchingService;
   ownDevices: OwnDeviceService;
@@ -58,6 +59,13 @@ export function createFeatureServices(context: AccountContext & CoreServices): F
   const messaging = createMessagingService({ ...context, conversations, profile });
   const notifications = createNotificationService(context);
   const voiceVerification = createVoiceVerificationService(context);
+  const calls = createCallService({
+    ...context,
+    conversations,
+    notifications,
+    profile,
+    voiceVerification,
+  });
   return {
     contacts,
     profile,
@@ -70,12 +78,7 @@ export function createFeatureServices(context: AccountContext & CoreServices): F
     location: createLocationService({ ...context, messaging }),
     shortcuts: createShortcutService(context),
     voiceVerification,
-    calls: createCallService({
-      ...context,
-      conversations,
-      notifications,
-      profile,
-      voiceVerification,
-    }),
+    calls,
+    ...createAttachmentServices({ ...context, calls, messaging, profile }),
   };
 }

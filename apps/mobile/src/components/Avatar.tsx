@@ -1,7 +1,8 @@
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import { useAvatarUri } from '../store/use-avatar-uri';
 import { avatarSizes, createStylesHook, sizes, type TextVariant } from '../theme';
 import { getInitials } from './formatting/names';
 import { Icon } from './Icon';
@@ -22,9 +23,13 @@ interface AvatarProps {
   accountId: string | null;
   name: string;
   size?: AvatarSize;
+  /** Shown in place of the account's saved photo. Null shows the initials. */
+  photoUri?: string | null;
 }
 
-export function Avatar({ accountId, name, size = 'regular' }: AvatarProps): ReactElement {
+export function Avatar(props: AvatarProps): ReactElement {
+  const savedPhotoUri = useAvatarUri(props.accountId);
+  const { accountId, name, size = 'regular', photoUri = savedPhotoUri } = props;
   const styles = useStyles();
   const isGroup = accountId === null;
   const initials = isGroup ? '' : getInitials(name);
@@ -39,6 +44,14 @@ export function Avatar({ accountId, name, size = 'regular' }: AvatarProps): Reac
         <Text variant={INITIALS_VARIANTS[size]} allowFontScaling={false}>
           {initials}
         </Text>
+      )}
+      {photoUri !== null && (
+        <Image
+          source={{ uri: photoUri }}
+          resizeMethod="resize"
+          fadeDuration={0}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

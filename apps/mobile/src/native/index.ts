@@ -4,17 +4,21 @@ import { isSQLCipher, openAsync } from '@op-engineering/op-sqlite';
 // The default instance is excluded from iOS backups; one from `createAsyncStorage` is not.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import * as DocumentPicker from '@react-native-documents/picker';
+import { viewDocument } from '@react-native-documents/viewer';
 import * as WebRtc from '@stream-io/react-native-webrtc';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import { Config } from 'react-native-config';
 import Contacts from 'react-native-contacts';
 import { getModel } from 'react-native-device-info';
 import GeolocationService from 'react-native-geolocation-service';
+import * as ImagePicker from 'react-native-image-picker';
 import InCallManager from 'react-native-incall-manager';
 import * as Keychain from 'react-native-keychain';
 import { getCountry } from 'react-native-localize';
 import * as Maps from 'react-native-maps';
 import NfcManager from 'react-native-nfc-manager';
+import { createSound } from 'react-native-nitro-sound';
 import * as NotifyKit from 'react-native-notify-kit';
 import RNPermissions from 'react-native-permissions';
 import QuickCrypto from 'react-native-quick-crypto';
@@ -23,6 +27,11 @@ import type { PlatformAdapters } from '../platform/platform-adapters';
 import { createAddressBook } from './address-book';
 import { createAppState } from './app-state';
 import { createAssistantShortcuts } from './assistant-shortcuts';
+import { createFileExporter } from './attachments/file-exporter';
+import { createFilePicker } from './attachments/file-picker';
+import { createFileTransfer } from './attachments/file-transfer';
+import { createPhotoEncoder } from './attachments/photo-encoder';
+import { createVoiceAudio } from './attachments/voice-audio';
 import { createCallVideoView } from './calls/call-video-view';
 import { createPhoneCallMedia } from './calls/phone-call-media';
 import { createClipboard } from './clipboard';
@@ -44,6 +53,7 @@ import NativeAssistantShortcuts from './specs/NativeAssistantShortcuts';
 import NativeCardEmulation from './specs/NativeCardEmulation';
 import NativeFrameEncryption from './specs/NativeFrameEncryption';
 import NativeLockScreen from './specs/NativeLockScreen';
+import NativePhotoEncoder from './specs/NativePhotoEncoder';
 import NativeRemoteAudioSink from './specs/NativeRemoteAudioSink';
 import { createSqlite } from './sqlite';
 
@@ -53,6 +63,7 @@ export function createNativeAdapters(
   const appState = createAppState(AppState);
   const deviceInfo = createDeviceInfo({ platform: Platform, getModel, getCountry });
   const { operatingSystem } = deviceInfo;
+  const fileSystem = createFileSystem(ReactNativeFs);
   const permissions = createPermissions(RNPermissions, Platform);
   const foregroundService = createForegroundService({
     library: NotifyKit,
@@ -66,7 +77,21 @@ export function createNativeAdapters(
     clock: systemClock,
     crypto: createCryptoPrimitives(QuickCrypto),
     keystore: createKeystore(Keychain),
-    fileSystem: createFileSystem(ReactNativeFs),
+    fileSystem,
+    fileTransfer: createFileTransfer(ReactNativeFs),
+    filePicker: createFilePicker({
+      documentPicker: DocumentPicker,
+      imagePicker: ImagePicker,
+      fileSystem,
+      operatingSystem,
+    }),
+    fileExporter: createFileExporter({
+      library: { saveDocuments: DocumentPicker.saveDocuments, viewDocument },
+      appState,
+      operatingSystem,
+    }),
+    photoEncoder: createPhotoEncoder(NativePhotoEncoder),
+    voiceAudio: createVoiceAudio(createSound(), (isOn) => InCallManager.setKeepScreenOn(isOn)),
     sqlite: createSqlite({ isSQLCipher, openAsync }),
     keyValueStorage: createKeyValueStorage(AsyncStorage),
     appState,

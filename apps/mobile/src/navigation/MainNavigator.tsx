@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { PhotoScreen } from '../screens/attachments/PhotoScreen';
 import { NewGroupCallScreen } from '../screens/calls/NewGroupCallScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { AddContactScreen } from '../screens/contacts/AddContactScreen';
@@ -29,6 +30,7 @@ export function MainNavigator(): ReactElement {
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="Photo" component={PhotoScreen} />
         <Stack.Screen name="LocationMap" component={LocationMapScreen} />
         <Stack.Screen name="AddContact" component={AddContactScreen} />
         <Stack.Screen name="ContactDetails" component={ContactDetailsScreen} />

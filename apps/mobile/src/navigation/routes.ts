@@ -30,6 +30,7 @@ export type MainParamList = {
   Verification: { accountId: string };
   Devices: undefined;
   DeviceReview: undefined;
+  Photo: { blobId: string; name: string; aspectRatio: number };
   NewGroupCall: undefined;
   EditProfile: undefined;
   Keys: undefined;

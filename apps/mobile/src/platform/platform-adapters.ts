@@ -2,6 +2,7 @@ import type { CryptoPrimitives } from '@alcove/crypto';
 import type { AddressBook } from './address-book';
 import type { AppState } from './app-state';
 import type { AssistantShortcuts } from './assistant-shortcuts';
+import type { AttachmentAdapters } from './attachments';
 import type { CallMedia, CallVideoView } from './call-media';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
@@ -21,7 +22,7 @@ import type { PushService } from './push-service';
 import type { Sqlite } from './sqlite';
 
 /** Everything that the app needs from the device. An entry point supplies the implementations. */
-export interface PlatformAdapters {
+export interface PlatformAdapters extends AttachmentAdapters {
   readonly serverUrl: string;
   readonly clock: Clock;
   readonly crypto: CryptoPrimitives;

@@ -1,5 +1,6 @@
 import { hasErrorCode } from '../api/api-error';
 import { isStorageFailure } from '../database/database-error';
+import { getAttachmentErrorMessage } from './attachment-error-message';
 
 export const NO_CONNECTION_MESSAGE = 'No connection. Check your network and try again.';
 export const UNEXPECTED_ERROR_MESSAGE = 'That didn’t work. Please try again.';
@@ -15,5 +16,5 @@ export function getErrorMessage(error: unknown): string {
   if (isStorageFailure(error)) {
     return 'Couldn’t save. Free up space on this phone and try again.';
   }
-  return UNEXPECTED_ERROR_MESSAGE;
+  return getAttachmentErrorMessage(error) ?? UNEXPECTED_ERROR_MESSAGE;
 }

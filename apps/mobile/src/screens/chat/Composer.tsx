@@ -2,6 +2,7 @@ import { MAX_TEXT_LENGTH } from '@alcove/protocol';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { formatCount } from '../../components/formatting/quantities';
 import { IconButton } from '../../components/IconButton';
@@ -10,12 +11,15 @@ import type { Conversation } from '../../features/messaging/conversation-queries
 import { useServices } from '../../store/account-context';
 import { useAsyncAction } from '../../store/use-async-action';
 import { createStylesHook, sizes, spacing } from '../../theme';
+import { RecordButton } from '../attachments/RecordButton';
+import { RecordingControls } from '../attachments/RecordingControls';
 import { AttachButton } from './AttachButton';
 import { useDraft } from './use-draft';
 
 export function Composer({ conversation }: { conversation: Conversation }): ReactElement {
   const styles = useStyles();
-  const { messaging } = useServices();
+  const { messaging, voiceRecorder } = useServices();
+  const recording = useStore(voiceRecorder.store, (recordings) => recordings[conversation.id]);
   const [draft, setDraft] = useDraft(conversation);
   const text = draft.trim();
   const excessLength = text.length - MAX_TEXT_LENGTH;
@@ -31,6 +35,13 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
     }
   });
 
+  if (recording) {
+    return (
+      <View style={styles.composer}>
+        <RecordingControls conversationId={conversation.id} recording={recording} />
+      </View>
+    );
+  }
   return (
     <>
       {excessLength > 0 && (
@@ -49,13 +60,17 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
           onChangeText={setDraft}
           style={styles.input}
         />
-        <IconButton
-          icon={SendHorizontal}
-          label="Send"
-          color="accentText"
-          isDisabled={text === '' || excessLength > 0}
-          onPress={sendText}
-        />
+        {draft === '' ? (
+          <RecordButton conversationId={conversation.id} />
+        ) : (
+          <IconButton
+            icon={SendHorizontal}
+            label="Send"
+            color="accentText"
+            isDisabled={text === '' || excessLength > 0}
+            onPress={sendText}
+          />
+        )}
       </View>
     </>
   );

@@ -2,6 +2,10 @@ import type { ReactElement } from 'react';
 import { Text } from '../../components/Text';
 import type { Message } from '../../database/schema/messages';
 import type { Conversation } from '../../features/messaging/conversation-queries';
+import { FileBody } from '../attachments/FileBody';
+import { isInlinePhoto } from '../attachments/Photo';
+import { PhotoBody } from '../attachments/PhotoBody';
+import { VoiceBody } from '../attachments/VoiceBody';
 import { LiveLocationBody } from '../location/LiveLocationBody';
 import { LocationBody } from '../location/LocationBody';
 import { getBubbleColors } from './bubble-colors';
@@ -21,6 +25,11 @@ export function MessageBody(props: MessageBodyProps): ReactElement {
   switch (content.kind) {
     case 'text':
       return <Text color={color}>{content.text}</Text>;
+    case 'file':
+      if (isInlinePhoto(content)) return <PhotoBody {...props} content={content} />;
+      return <FileBody {...props} content={content} />;
+    case 'voice':
+      return <VoiceBody {...props} content={content} />;
     case 'location':
       return <LocationBody {...props} position={content.position} />;
     case 'liveLocation':

@@ -7,6 +7,7 @@ import type { Message } from '../../database/schema/messages';
 import type { Conversation } from '../../features/messaging/conversation-queries';
 import { useCurrentTime } from '../../store/use-current-time';
 import { spacing } from '../../theme';
+import { useStopAudioOnBlur } from '../attachments/use-stop-audio-on-blur';
 import { listMessageItems, type MessageItem } from './message-items';
 import { MessageRow } from './MessageRow';
 import { MessageSheet } from './MessageSheet';
@@ -23,6 +24,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   const items = useMemo(() => page && listMessageItems(page, now), [page, now]);
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   useReadMarker(conversation.id, page?.messages);
+  useStopAudioOnBlur();
 
   // An incoming message leaves a reader in place, but the user's own is always brought into view.
   const lastMessage = page?.messages.at(-1);

@@ -11,6 +11,7 @@ import { useServices } from '../../store/account-context';
 import { useAdapters } from '../../store/app-context';
 import { useToast } from '../../store/toast-context';
 import { useAsyncAction } from '../../store/use-async-action';
+import { SaveFileAction } from '../attachments/SaveFileAction';
 import { CALL_PROTECTION_LABEL, STATUS_LABELS, TRANSPORT_LABELS } from './message-text';
 
 interface MessageSheetProps {
@@ -54,6 +55,13 @@ export function MessageSheet({ message, onClose }: MessageSheetProps): ReactElem
       <Text variant="bodySmall" color="textSecondary">
         {describeDelivery(message)}
       </Text>
+      {content.kind === 'file' && (
+        <SaveFileAction
+          messageSequence={message.sequence}
+          name={content.name}
+          onFinished={onClose}
+        />
+      )}
       {content.kind === 'text' && (
         <SheetAction icon={Copy} label="Copy" onPress={() => copyText(content.text)} />
       )}

@@ -32,7 +32,7 @@ export function describeMessage(message: Message, conversation: Conversation): s
     case 'text':
       return content.text;
     case 'file':
-      return isolateText(content.name);
+      return content.photo ? 'Photo' : isolateText(content.name);
     case 'voice':
       return `Voice note · ${formatDuration(content.durationMs)}`;
     case 'location':

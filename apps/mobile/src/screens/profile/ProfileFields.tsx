@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
 import { TextField } from '../../components/TextField';
-import { useAccount } from '../../store/account-context';
 import { spacing } from '../../theme';
+import { AvatarField } from '../attachments/AvatarField';
 import type { ProfileForm } from './use-profile-form';
 
 export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
-  const { accountId } = useAccount();
   return (
     <View style={styles.fields}>
-      <Avatar accountId={accountId} name={form.name} size="large" />
+      <AvatarField form={form.avatar} name={form.name} />
       <TextField
         label="Display name"
         variant="titleLarge"

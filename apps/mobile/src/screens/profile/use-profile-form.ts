@@ -4,8 +4,10 @@ import { DISPLAY_NAME_ERRORS } from '../../components/formatting/display-name-er
 import { useServices } from '../../store/account-context';
 import { useAsyncAction } from '../../store/use-async-action';
 import { useOwnProfile } from '../../store/use-own-profile';
+import { useAvatarForm, type AvatarForm } from '../attachments/use-avatar-form';
 
 export interface ProfileForm {
+  avatar: AvatarForm;
   name: string;
   error: string | null;
   hasChanges: boolean;
@@ -20,6 +22,8 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
   const [editedName, setEditedName] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
   const name = editedName ?? savedName;
+  const avatar = useAvatarForm();
+  const hasChanges = name !== savedName || avatar.hasChanges;
 
   const [saveProfile, isSaving] = useAsyncAction(async () => {
     const result = parseDisplayName(name);
@@ -27,6 +31,8 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
       setError(DISPLAY_NAME_ERRORS[result.status]);
       return;
     }
+    // The avatar comes first: saving the first name ends Profile setup, which discards its draft.
+    await avatar.saveAvatar();
     await profile.saveProfile({ displayName: result.displayName });
     onSaved?.();
   }, setError);
@@ -36,5 +42,5 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
     setError(null);
   }
 
-  return { name, error, hasChanges: name !== savedName, isSaving, changeName, saveProfile };
+  return { avatar, name, error, hasChanges, isSaving, changeName, saveProfile };
 }
