@@ -7,6 +7,10 @@ import { createSqlite } from '../../src/native/sqlite';
 import type { PlatformAdapters } from '../../src/platform/platform-adapters';
 import { DIRECT_CONNECTION_POLICY } from '../direct-connection-policy';
 import {
+  createFakeBluetoothRadio,
+  type FakeBluetoothRadio,
+} from './bluetooth/fake-bluetooth-radio';
+import {
   createFakeAttachmentAdapters,
   type FakeAttachmentLibraries,
 } from './attachments/fake-attachment-adapters';
@@ -46,6 +50,7 @@ export interface FakeAdapters
   readonly permissions: FakePermissions;
   readonly addressBook: FakeAddressBook;
   readonly nfc: FakeNfc;
+  readonly bluetoothRadio: FakeBluetoothRadio;
   readonly callMedia: FakeCallMedia;
 }
 
@@ -64,6 +69,11 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
   const appState = new FakeAppState();
   const fileSystem = createFileSystem(new FakeReactNativeFs(storage, faults));
   const keychain = new FakeKeychain(storage.operatingSystem, storage.keychainItems, faults);
+  const bluetoothRadio = createFakeBluetoothRadio();
+  faults.onCrash(() => {
+    bluetoothRadio.controller.setInRange(false);
+    bluetoothRadio.peripheral.stopAdvertising();
+  });
 
   return {
     serverUrl,
@@ -80,6 +90,7 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     clipboard: new FakeClipboard(),
     addressBook: new FakeAddressBook(),
     nfc: createFakeNfc(storage.operatingSystem),
+    bluetoothRadio,
     permissions: new FakePermissions(),
     callMedia: createFakeCallMedia(),
     CallVideoView: FakeCallVideoView,

@@ -16,6 +16,8 @@ import { createSystemControls, type SystemControls } from './system-controls';
  */
 export interface DeviceControls extends NfcControls, SystemControls {
   setOnline: (isOnline: boolean) => void;
+  setBluetoothOn: (isOn: boolean) => void;
+  setInBluetoothRange: (isInRange: boolean) => void;
   setConnectionPolicy: (policy: ConnectionPolicy) => void;
   setAppStatus: (status: AppStatus) => void;
   getPermission: (name: PermissionName) => PermissionStatus;
@@ -45,6 +47,8 @@ export function createDeviceControls(
     ...createNfcControls(adapters.nfc),
     ...createSystemControls(adapters),
     setOnline,
+    setBluetoothOn: (isOn) => adapters.bluetoothRadio.controller.setPoweredOn(isOn),
+    setInBluetoothRange: (isInRange) => adapters.bluetoothRadio.controller.setInRange(isInRange),
     setConnectionPolicy: (policy) => void Object.assign(adapters.connectionPolicy, policy),
     setAppStatus: (status) => adapters.appState.setStatus(status),
     getPermission: (name) => adapters.permissions.getStatus(name),

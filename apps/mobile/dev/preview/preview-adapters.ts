@@ -3,6 +3,7 @@ import { createKeyValueStorage } from '../../src/native/key-value-storage';
 import { createKeystore } from '../../src/native/keystore';
 import type { PlatformAdapters } from '../../src/platform/platform-adapters';
 import { DIRECT_CONNECTION_POLICY } from '../direct-connection-policy';
+import type { FakeBluetoothRadio } from '../fakes/bluetooth/fake-bluetooth-radio';
 import { FakeAppState } from '../fakes/fake-app-state';
 import { FakeAsyncStorage } from '../fakes/fake-async-storage';
 import { FakeDeviceInfo } from '../fakes/fake-device-info';
@@ -14,6 +15,7 @@ import { FakeKeychain } from '../fakes/fake-keychain';
 import { createFakeSystemAdapters, type FakeSystemAdapters } from '../fakes/fake-system-adapters';
 import { createFakeNfc, type FakeNfc } from '../fakes/nfc/fake-nfc';
 import { createBrowserAttachmentAdapters } from './attachments/browser-attachment-adapters';
+import { createBrowserBluetoothRadio } from './browser-bluetooth-radio';
 import { createBrowserFileSystem, SYSTEM_DIRECTORIES } from './browser-file-system';
 import { BrowserPermissions } from './browser-permissions';
 import { createBrowserSqlite } from './browser-sqlite';
@@ -30,6 +32,7 @@ export interface PreviewAdapters
   readonly appState: FakeAppState;
   readonly permissions: BrowserPermissions;
   readonly nfc: FakeNfc;
+  readonly bluetoothRadio: FakeBluetoothRadio;
   readonly geolocationService: FakeGeolocationService;
 }
 
@@ -55,6 +58,7 @@ export function createPreviewAdapters(options: DeviceOptions): PreviewAdapters {
     permissions,
     addressBook: createPreviewAddressBook(),
     nfc: createFakeNfc(operatingSystem),
+    bluetoothRadio: createBrowserBluetoothRadio(),
     connectionPolicy: { ...DIRECT_CONNECTION_POLICY },
     LocationMap: GridMap,
     ...createFakeGeolocation(operatingSystem, clock),

@@ -31,6 +31,10 @@ const LOCATIONS = {
     listTestClients().flatMap(({ storage }) => [...storage.asyncStorageItems].flat()),
   'the device log': () => listTestClients().map((client) => client.readLog()),
   'network traffic': () => listTestClients().flatMap((client) => client.readTraffic()),
+  'radio traffic': () =>
+    listTestClients()
+      .flatMap(({ adapters }) => adapters.bluetoothRadio.controller.readTraffic())
+      .map((bytes) => Buffer.from(bytes)),
   'the server log': () => [getServer().getLog()],
   'the server database': async () => [await getServer().dumpDatabase()],
   'server blobs': () => [...readDirectoryFiles(getServer().fileStorageDirectory)].flat(),

@@ -45,7 +45,7 @@ export function createAccountServices(dependencies: Dependencies): AccountServic
   const core = createCoreServices(context);
   const features = createFeatureServices({ ...context, ...core });
   const handlers = createIncomingHandlers({ ...core, ...features });
-  const transports = [createInternetTransport(core)];
+  const transports = [createInternetTransport(core), features.bluetooth.transport];
   const delivery = startDelivery({ ...context, ...core, handlers }, transports);
   const foregroundReconnection = {
     dispose: adapters.appState.onStatusChange((status) => {

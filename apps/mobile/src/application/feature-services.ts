@@ -1,3 +1,7 @@
+import {
+  createBluetoothService,
+  type BluetoothService,
+} from '../features/bluetooth/bluetooth-service';
 import { createCallService, type CallService } from '../features/calls/call-service';
 import {
   createContactMatchingService,
@@ -38,6 +42,7 @@ import { createAttachmentServices, type AttachmentServices } from './attachment-
 import type { AccountContext, CoreServices } from './core-services';
 
 export interface FeatureServices extends AttachmentServices {
+  bluetooth: BluetoothService;
   contacts: ContactService;
   contactMatching: ContactMatchingService;
   ownDevices: OwnDeviceService;
@@ -53,6 +58,7 @@ export interface FeatureServices extends AttachmentServices {
 }
 
 export function createFeatureServices(context: AccountContext & CoreServices): FeatureServices {
+  const bluetooth = createBluetoothService(context);
   const contacts = createContactService(context);
   const profile = createProfileService(context);
   const conversations = createConversationService(context);
@@ -67,6 +73,7 @@ export function createFeatureServices(context: AccountContext & CoreServices): F
     voiceVerification,
   });
   return {
+    bluetooth,
     contacts,
     profile,
     conversations,
@@ -74,7 +81,11 @@ export function createFeatureServices(context: AccountContext & CoreServices): F
     notifications,
     contactMatching: createContactMatchingService(context),
     ownDevices: createOwnDeviceService({ ...context, notifications }),
-    verification: createVerificationService({ ...context, conversations, isNearby: () => false }),
+    verification: createVerificationService({
+      ...context,
+      conversations,
+      isNearby: bluetooth.transport.isReachable,
+    }),
     location: createLocationService({ ...context, messaging }),
     shortcuts: createShortcutService(context),
     voiceVerification,

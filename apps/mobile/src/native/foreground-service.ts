@@ -15,6 +15,11 @@ const TASK_DEFINITIONS = [
   { task: 'microphone', type: 'FOREGROUND_SERVICE_TYPE_MICROPHONE', title: 'Call in progress' },
   { task: 'location', type: 'FOREGROUND_SERVICE_TYPE_LOCATION', title: 'Sharing live location' },
   {
+    task: 'bluetooth',
+    type: 'FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE',
+    title: 'Ready for calls and nearby messages',
+  },
+  {
     task: 'connection',
     type: 'FOREGROUND_SERVICE_TYPE_REMOTE_MESSAGING',
     title: 'Ready for calls and messages',

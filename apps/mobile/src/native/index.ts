@@ -8,6 +8,7 @@ import * as DocumentPicker from '@react-native-documents/picker';
 import { viewDocument } from '@react-native-documents/viewer';
 import * as WebRtc from '@stream-io/react-native-webrtc';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+import { BleManager } from 'react-native-ble-plx';
 import { Config } from 'react-native-config';
 import Contacts from 'react-native-contacts';
 import { getModel } from 'react-native-device-info';
@@ -32,6 +33,7 @@ import { createFilePicker } from './attachments/file-picker';
 import { createFileTransfer } from './attachments/file-transfer';
 import { createPhotoEncoder } from './attachments/photo-encoder';
 import { createVoiceAudio } from './attachments/voice-audio';
+import { createBluetoothRadio } from './bluetooth/bluetooth-radio';
 import { createCallVideoView } from './calls/call-video-view';
 import { createPhoneCallMedia } from './calls/phone-call-media';
 import { createClipboard } from './clipboard';
@@ -50,6 +52,7 @@ import { createPermissions } from './permissions';
 import { parseServerUrl } from './server-url';
 import { createSocketPushService } from './socket-push-service';
 import NativeAssistantShortcuts from './specs/NativeAssistantShortcuts';
+import NativeBluetoothPeripheral from './specs/NativeBluetoothPeripheral';
 import NativeCardEmulation from './specs/NativeCardEmulation';
 import NativeFrameEncryption from './specs/NativeFrameEncryption';
 import NativeLockScreen from './specs/NativeLockScreen';
@@ -99,6 +102,7 @@ export function createNativeAdapters(
     clipboard: createClipboard(Clipboard),
     addressBook: createAddressBook(Contacts),
     nfc: createNfc(NfcManager, NativeCardEmulation, operatingSystem),
+    bluetoothRadio: createBluetoothRadio(() => new BleManager(), NativeBluetoothPeripheral),
     permissions,
     foregroundService,
     push: createSocketPushService(foregroundService),

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { PhotoScreen } from '../screens/attachments/PhotoScreen';
+import { TransportScreen } from '../screens/bluetooth/TransportScreen';
 import { NewGroupCallScreen } from '../screens/calls/NewGroupCallScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { AddContactScreen } from '../screens/contacts/AddContactScreen';
@@ -42,6 +43,7 @@ export function MainNavigator(): ReactElement {
         <Stack.Screen name="Keys" component={KeysScreen} />
         <Stack.Screen name="BlockedContacts" component={BlockedContactsScreen} />
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+        <Stack.Screen name="Transport" component={TransportScreen} />
         <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />
         <Stack.Screen name="ShortcutRequest" component={ShortcutRequestScreen} />
       </Stack.Navigator>

@@ -36,6 +36,7 @@ export type MainParamList = {
   Keys: undefined;
   BlockedContacts: undefined;
   Diagnostics: undefined;
+  Transport: undefined;
   Shortcuts: undefined;
   ShortcutRequest: ShortcutRequest;
 };

@@ -1,4 +1,4 @@
-export type ForegroundTask = 'connection' | 'microphone' | 'camera' | 'location';
+export type ForegroundTask = 'connection' | 'bluetooth' | 'microphone' | 'camera' | 'location';
 
 /**
  * Android's one foreground service, which runs while it has a task. Tasks form a set, so both

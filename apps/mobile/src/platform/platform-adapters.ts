@@ -3,6 +3,7 @@ import type { AddressBook } from './address-book';
 import type { AppState } from './app-state';
 import type { AssistantShortcuts } from './assistant-shortcuts';
 import type { AttachmentAdapters } from './attachments';
+import type { BluetoothRadio } from './bluetooth-radio';
 import type { CallMedia, CallVideoView } from './call-media';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
@@ -36,6 +37,7 @@ export interface PlatformAdapters extends AttachmentAdapters {
   readonly permissions: Permissions;
   readonly addressBook: AddressBook;
   readonly nfc: Nfc;
+  readonly bluetoothRadio: BluetoothRadio;
   readonly foregroundService: ForegroundService;
   readonly push: PushService;
   readonly localNotifications: Notifications;

@@ -29,6 +29,14 @@ export function DevicePanel({ controls, onRestart }: DevicePanelProps): ReactEle
         <button onClick={() => void controls.setTheme('dark')}>Dark</button>
         <button onClick={() => void controls.setTheme('light')}>Light</button>
       </div>
+      <div className="row">
+        <Checkbox label="Bluetooth on" defaultChecked onChange={controls.setBluetoothOn} />
+        <Checkbox
+          label="In Bluetooth range"
+          defaultChecked
+          onChange={controls.setInBluetoothRange}
+        />
+      </div>
       <PermissionControl controls={controls} />
       <PositionControl controls={controls} />
       <NotificationControl controls={controls} />

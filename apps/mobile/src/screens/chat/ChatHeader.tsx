@@ -7,8 +7,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Conversation } from '../../features/messaging/conversation-queries';
 import { useMainNavigation } from '../../navigation/routes';
-import { useSettings } from '../../store/app-context';
 import { maxFontScales, sizes, spacing } from '../../theme';
+import { useConversationTransport } from '../bluetooth/use-conversation-transport';
 import { CallButtons } from '../calls/CallButtons';
 import { ConversationAvatar } from '../chats/ConversationAvatar';
 import { ConversationSheet } from '../chats/ConversationSheet';
@@ -43,8 +43,7 @@ interface ChatTitleProps {
 
 function ChatTitle({ conversation, onPress }: ChatTitleProps): ReactElement {
   const { title, badgeState } = conversation;
-  const { transportMode } = useSettings();
-  const transport = transportMode === 'internetOnly' ? 'internet' : 'bluetooth';
+  const transport = useConversationTransport(conversation);
   return (
     <Touchable accessibilityHint="Opens details" onPress={onPress} style={styles.title}>
       <ConversationAvatar conversation={conversation} size="small" />

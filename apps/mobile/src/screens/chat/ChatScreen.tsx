@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useServices } from '../../store/account-context';
 import { useLiveQuery } from '../../store/use-live-query';
+import { OutOfRangeBanner } from '../bluetooth/OutOfRangeBanner';
 import { ChatCallBanner } from '../calls/ChatCallBanner';
 import { StatusBanners } from '../status/StatusBanners';
 import { ChatFooter } from './ChatFooter';
@@ -33,6 +34,7 @@ export function ChatScreen({ route }: MainScreenProps<'Chat'>): ReactElement {
       header={<ChatHeader conversation={conversation} />}
     >
       <StatusBanners conversationId={conversation.id} />
+      <OutOfRangeBanner conversation={conversation} />
       <ChatCallBanner conversation={conversation} />
       <MessageList conversation={conversation} />
       <ChatFooter conversation={conversation} />

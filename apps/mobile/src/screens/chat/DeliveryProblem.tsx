@@ -6,6 +6,7 @@ import type { Message } from '../../database/schema/messages';
 import { useServices } from '../../store/account-context';
 import { useAsyncAction } from '../../store/use-async-action';
 import { spacing } from '../../theme';
+import { InternetFallbackPrompt } from '../bluetooth/InternetFallbackPrompt';
 
 const FAILURE_REASONS: Record<NonNullable<Message['failureReason']>, string> = {
   noActiveDevice: 'They aren’t signed in on any phone.',
@@ -21,7 +22,6 @@ export function DeliveryProblem({ message }: { message: Message }): ReactElement
   const { failureReason, sequence, status } = message;
   const { messaging } = useServices();
   const [retryMessage] = useAsyncAction(messaging.retryMessage);
-  const [sendOverInternet] = useAsyncAction(messaging.sendOverInternet);
 
   if (status === 'failed') {
     return (
@@ -33,16 +33,7 @@ export function DeliveryProblem({ message }: { message: Message }): ReactElement
       </View>
     );
   }
-  if (status === 'awaitingChoice') {
-    return (
-      <View style={styles.row}>
-        <Text variant="bodySmall" color="textSecondary" align="right" style={styles.reason}>
-          Not delivered nearby.
-        </Text>
-        <TextLink label="Send over internet?" onPress={() => sendOverInternet(sequence)} />
-      </View>
-    );
-  }
+  if (status === 'awaitingChoice') return <InternetFallbackPrompt message={message} />;
   return null;
 }
 

@@ -14,6 +14,7 @@ function describeLatestActivity(conversation: ConversationSummary): string {
   if (lastMessage === null || (draft !== '' && unreadCount === 0)) return `Draft: ${draft}`;
 
   const description = describeMessage(lastMessage, conversation);
+  if (lastMessage.status === 'awaitingChoice') return `Not sent: ${description}`;
   if (lastMessage.direction === 'outgoing') return `You: ${description}`;
   if (lastMessage.direction === 'incoming' && type === 'group') {
     return `${isolateText(getSenderName(lastMessage, conversation))}: ${description}`;

@@ -7,6 +7,7 @@ import { formatDate } from '../../components/formatting/dates';
 import { useMainNavigation } from '../../navigation/routes';
 import { useLifecycle } from '../../store/app-context';
 import { useAsyncValue } from '../../store/use-async-value';
+import { TransportSettingsRow } from '../bluetooth/TransportSettingsRow';
 import { DevicesSettingsRow } from '../devices/DevicesSettingsRow';
 import { AccountNotice } from '../status/AccountNotice';
 import { BackgroundDeliveryNotice } from '../status/BackgroundDeliveryNotice';
@@ -48,6 +49,7 @@ export function SettingsScreen(): ReactElement {
       <SettingsRow title="Blocked people" onPress={() => navigation.navigate('BlockedContacts')} />
 
       <SectionLabel>Preferences</SectionLabel>
+      <TransportSettingsRow />
       <ThemeRow />
       <NotificationsRow />
       <SettingsRow

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../store/account-context';
+import { BluetoothProblemBanner } from '../bluetooth/BluetoothProblemBanner';
 import { UnconfirmedDeviceBanner } from '../devices/UnconfirmedDeviceBanner';
 import { LiveShareBanner } from '../location/LiveShareBanner';
 
@@ -16,6 +17,7 @@ export function StatusBanners({ conversationId }: { conversationId?: string }): 
     <>
       <UnconfirmedDeviceBanner />
       <LiveShareBanner conversationId={conversationId} />
+      <BluetoothProblemBanner />
       {isOffline && (
         <Banner
           icon={WifiOff}

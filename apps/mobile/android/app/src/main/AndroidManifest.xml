@@ -39,6 +39,7 @@
   <uses-permission
     android:name="android.permission.BLUETOOTH_SCAN"
     android:usesPermissionFlags="neverForLocation" />
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE" />
 
   <!-- Declared by libraries for features that the app does not use -->
   <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
@@ -107,7 +108,7 @@
     <service
       android:name="app.notifee.core.ForegroundService"
       android:exported="false"
-      android:foregroundServiceType="remoteMessaging|microphone|camera|location" />
+      android:foregroundServiceType="remoteMessaging|connectedDevice|microphone|camera|location" />
 
     <service
       android:name=".nfc.CardEmulationService"
