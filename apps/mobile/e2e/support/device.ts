@@ -16,8 +16,19 @@ export interface Device {
   reinstallApp: () => Promise<void>;
 }
 
+/** The pages of a context are tabs, and Chromium draws a background tab only once a second. */
+async function openWindow(context: BrowserContext): Promise<Page> {
+  const opener = await context.newPage();
+  const [popup] = await Promise.all([
+    opener.waitForEvent('popup'),
+    opener.evaluate(() => void window.open('', '', 'popup')),
+  ]);
+  await opener.close();
+  return popup;
+}
+
 export async function openDevice(context: BrowserContext, options: DeviceOptions): Promise<Device> {
-  const page = await context.newPage();
+  const page = await openWindow(context);
   const device: Device = {
     page,
     runControl: (name, ...parameters) =>

@@ -38,7 +38,7 @@ export const test = base.extend<Fixtures>({
   async server({ context }, provide) {
     const server = await startTestServer();
     await provide(server);
-    await context.setOffline(true);
+    await context.close();
     await server.dispose();
   },
 
