@@ -24,7 +24,7 @@ export function PermissionControl({ controls }: { controls: DeviceControls }): R
             label={name}
             defaultChecked={controls.getPermission(name) !== 'blocked'}
             onChange={(isAllowed) =>
-              controls.setPermission(name, isAllowed ? 'granted' : 'blocked')
+              void controls.setPermission(name, isAllowed ? 'granted' : 'blocked')
             }
           />
         ))}

@@ -77,17 +77,15 @@ export function createShareWriter(dependencies: ShareWriterDependencies): ShareW
       await transaction
         .insert(liveLocations)
         .values({ messageSequence, expiresAt, updatedAt: startedAt });
-      await transaction
-        .insert(outgoingShares)
-        .values({
-          ...flags,
-          id,
-          conversationId,
-          messageSequence,
-          startedAt,
-          expiresAt,
-          nextUpdateAt: startedAt,
-        });
+      await transaction.insert(outgoingShares).values({
+        ...flags,
+        id,
+        conversationId,
+        messageSequence,
+        startedAt,
+        expiresAt,
+        nextUpdateAt: startedAt,
+      });
     },
 
     async sendUpdate(transaction, share, position) {

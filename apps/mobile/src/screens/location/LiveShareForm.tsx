@@ -10,7 +10,7 @@ const DURATIONS_MS = [15 * MINUTE_MS, HOUR_MS, 8 * HOUR_MS, MAX_LIVE_LOCATION_DU
 
 function formatShareDuration(durationMs: number): string {
   return durationMs < HOUR_MS
-    ? formatCount(durationMs / MINUTE_MS, 'minute')
+    ? `${durationMs / MINUTE_MS} min`
     : formatCount(durationMs / HOUR_MS, 'hour');
 }
 

@@ -1,5 +1,5 @@
 import { use, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
@@ -44,7 +44,11 @@ export function LocationMapScreen({ route }: MainScreenProps<'LocationMap'>): Re
           <LocationMap position={position} markerColor={colors.accent} colorScheme={colorScheme} />
         )}
       </View>
-      <View style={styles.details}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.panel}
+        contentContainerStyle={styles.details}
+      >
         {liveLocation && (
           <Text variant="labelSmall" color="accentText">
             {describeLiveStatus(liveLocation, now)}
@@ -58,12 +62,14 @@ export function LocationMapScreen({ route }: MainScreenProps<'LocationMap'>): Re
         <Text variant="bodySmall" color="textSecondary">
           Google sees which area this map shows.
         </Text>
-      </View>
+      </ScrollView>
     </Screen>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   map: { flex: 1, backgroundColor: colors.surface },
+  // Large text scrolls, so that it cannot displace the map.
+  panel: { flexGrow: 0, maxHeight: '50%' },
   details: { gap: spacing.xs, padding: spacing.lg, paddingBottom: spacing.sm },
 }));

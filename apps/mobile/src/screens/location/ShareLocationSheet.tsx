@@ -19,7 +19,7 @@ import { useCurrentPosition } from './use-current-position';
 const POSITION_STATUS_TEXTS = {
   locating: 'Finding your position…',
   denied: 'Location isn’t allowed',
-  unavailable: 'No position. Check that location is on.',
+  unavailable: 'No position',
 };
 
 interface ShareLocationSheetProps {
@@ -67,6 +67,9 @@ export function ShareLocationSheet({
     <Sheet title="Share location" onClose={onClose}>
       <Text color="textSecondary">{`With ${isolateText(conversation.title)}`}</Text>
       {state.status === 'denied' && <PermissionNotice />}
+      {state.status === 'unavailable' && (
+        <NoticeCard message="This phone can’t find its position. Check that location is turned on." />
+      )}
       <SheetAction
         icon={MapPin}
         label="Send current location"
