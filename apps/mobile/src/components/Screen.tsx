@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StatusBar, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -31,7 +31,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isLightTheme = use(ThemeContext) === 'light';
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = use(TabBarLayoutContext) !== undefined;
 
   const safeAreaPadding = {
     paddingTop: insets.top,
