@@ -42,6 +42,8 @@ export interface Outbox {
   enqueuePayload: (transaction: Transaction, outgoing: OutgoingPayload) => Promise<string>;
   /** Withdraws a payload from every device that it has not been sent to. */
   cancelPayload: (transaction: Transaction, payloadId: string) => Promise<void>;
+  /** Asks the user again after another Bluetooth timeout. Returns false if nothing is queued. */
+  postponeFallback: (transaction: Transaction, payloadId: string) => Promise<boolean>;
   handleAck: (transaction: Transaction, ack: Ack) => Promise<void>;
   handleDeliveryReceipt: (
     transaction: Transaction,
@@ -141,6 +143,15 @@ export function createOutbox(dependencies: Dependencies): Outbox {
   return {
     enqueuePayload,
     cancelPayload,
+    async postponeFallback(transaction, payloadId) {
+      const updatedRows = await transaction
+        .update(outboxPayloads)
+        .set({ fallback: 'askUser', fallbackAt: computeFallbackTime(clock) })
+        .where(eq(outboxPayloads.id, payloadId))
+        .returning({ id: outboxPayloads.id });
+      transaction.afterCommit(deadlineJob.requestRun);
+      return updatedRows.length > 0;
+    },
     async handleAck(transaction, ack) {
       await applyAck(transaction, context, ack);
       if (ack.transport === 'bluetooth') transaction.afterCommit(reportEntriesReady);

@@ -7,7 +7,7 @@ import { INTERNET_ROUTE, selectRoute, type Route } from '../../delivery/route';
 import { readLatestMessages, type MessagePage } from './conversation-queries';
 import { markMessagesRead, storeReceivedMessage } from './incoming-messages';
 import { applyProgress, applyReceipt } from './message-progress';
-import { findOutgoingMessage, type ChatMessage } from './message-rows';
+import { findOutgoingMessage, updateMessage, type ChatMessage } from './message-rows';
 import { UNSENT_STATUSES } from './message-status';
 import {
   createOutgoingMessages,
@@ -75,7 +75,13 @@ export function createMessagingService(
     retryMessage: (sequence) =>
       resendMessage(sequence, selectRoute(dependencies.getTransportMode())),
     sendOverInternet: (sequence) => resendMessage(sequence, INTERNET_ROUTE),
-    retryOverBluetooth: (sequence) => resendMessage(sequence, selectRoute('bluetoothOnly')),
+    retryOverBluetooth: (sequence) =>
+      database.runTransaction(async (transaction) => {
+        const message = await findOutgoingMessage(transaction, eq(messages.sequence, sequence));
+        if (message?.status !== 'awaitingChoice') return;
+        const isQueued = await outbox.postponeFallback(transaction, message.id);
+        if (isQueued) await updateMessage(transaction, sequence, { status: 'queued' });
+      }),
     markConversationRead: (conversationId) =>
       database.runTransaction((transaction) =>
         markMessagesRead(transaction, outbox, conversationId),
