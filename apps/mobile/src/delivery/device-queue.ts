@@ -21,6 +21,12 @@ export interface QueueHead {
   payload: OutboxPayload;
 }
 
+interface QueuePosition {
+  deviceId: string;
+  transport: TransportKind;
+  time: number;
+}
+
 const selectFirstEntry = defineStatement((reader) =>
   reader
     .select({ entry: outboxEntries, payload: outboxPayloads })
@@ -50,7 +56,8 @@ export async function listQueuedDeviceIds(reader: Reader): Promise<string[]> {
 /** Finds the entry that `transport` may send to a device next. Held entries are passed over. */
 export async function findQueueHead(
   reader: Reader,
-  { deviceId, transport, time }: { deviceId: string; transport: TransportKind; time: number },
+  { deviceId, transport, time }: QueuePosition,
+  ownAccountId: string,
 ): Promise<QueueHead | undefined> {
   const recipient = await findDevice(reader, deviceId);
   if (!recipient) return undefined;
@@ -59,7 +66,9 @@ export async function findQueueHead(
   // An outdated list may hide a key change. A nearby peer has proved its key, and there may be
   // no network to fetch the list over.
   if (transport === 'internet' && !trust.isDeviceListCurrent) return undefined;
-  const isHeldByKeyChange = listUnacceptedFingerprints(trust).length > 0;
+  // The fan-out leaves out an unconfirmed own device, so it need not hold back the confirmed ones.
+  const isHeldByKeyChange =
+    recipient.accountId !== ownAccountId && listUnacceptedFingerprints(trust).length > 0;
 
   const row = await selectFirstEntry(reader).get({
     deviceId,

@@ -69,7 +69,7 @@ export function createSender(
       if (ack) await outbox.handleAck(transaction, ack);
       if (mustBackOff || !transport.isReachable(deviceId)) return undefined;
       const position = { deviceId, transport: transport.kind, time: clock.getTime() };
-      const head = await findQueueHead(transaction, position);
+      const head = await findQueueHead(transaction, position, localDevice.accountId);
       return head && { ...head, envelope: await prepareEnvelope(transaction, head) };
     });
     if (mustBackOff) throw new EnvelopeNotStoredError('ack status is retry');
