@@ -1,6 +1,6 @@
 import { startTestServer, type TestServer } from '@alcove/api/testing';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { addMutualContacts } from './messages';
+import { addMutualContacts } from './chat';
 import { getTestPhoneNumber } from './phone-numbers';
 import { TestClient, type TestClientOptions } from './test-client';
 
