@@ -1,29 +1,48 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useMemo, useState, type ReactElement } from 'react';
-import { ContactRow } from '../../components/ContactRow';
+import { useMemo, type ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { RowList } from '../../components/RowList';
+import { Spinner } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
-import { SectionLabel } from '../../components/SectionLabel';
 import { useMainNavigation } from '../../navigation/routes';
 import { useServices } from '../../store/account-context';
 import { useLiveQuery } from '../../store/use-live-query';
 import { StatusBanners } from '../status/StatusBanners';
-import { filterContacts } from './filter-contacts';
+import { ContactList } from './ContactList';
+import { useAddressBook } from './use-address-book';
+
+const NO_CONTACTS_TEXTS = {
+  title: 'No contacts yet',
+  message: 'People in your address book appear here once they join Alcove.',
+};
 
 export function ContactsScreen(): ReactElement {
   const navigation = useMainNavigation();
   const { contacts } = useServices();
   const savedContacts = useLiveQuery(useMemo(() => contacts.watchContacts(), [contacts]));
-  const [query, setQuery] = useState('');
-  const matches = useMemo(
-    () => savedContacts && filterContacts(savedContacts, query),
-    [savedContacts, query],
-  );
-  const openAddContact = (): void => navigation.navigate('AddContact');
+  const addressBook = useAddressBook();
+  const addAction = { label: 'Add by number', onPress: () => navigation.navigate('AddContact') };
+
+  function renderContent(): ReactElement {
+    if (!savedContacts || !addressBook) return <Spinner />;
+    if (savedContacts.length > 0) {
+      return (
+        <ContactList contacts={savedContacts} addressBook={addressBook} addAction={addAction} />
+      );
+    }
+    if (addressBook.isMatching) return <Spinner label="Checking your address book" />;
+
+    const matchAction = { label: 'Check again', onPress: addressBook.matchContacts };
+    return (
+      <EmptyState
+        {...(addressBook.accessPrompt ?? { ...NO_CONTACTS_TEXTS, action: addAction })}
+        secondaryAction={
+          addressBook.hasAccess ? matchAction : addressBook.accessPrompt && addAction
+        }
+      />
+    );
+  }
 
   return (
     <Screen
@@ -31,35 +50,12 @@ export function ContactsScreen(): ReactElement {
       header={
         <TabHeader
           title="Contacts"
-          actions={<IconButton icon={UserPlus} label="New contact" onPress={openAddContact} />}
+          actions={<IconButton icon={UserPlus} label="New contact" onPress={addAction.onPress} />}
         />
       }
     >
       <StatusBanners />
-      <SearchField
-        label="Search contacts"
-        placeholder="Name or number"
-        value={query}
-        onChangeText={setQuery}
-      />
-      <RowList
-        data={matches}
-        keyExtractor={(contact) => contact.accountId}
-        ListHeaderComponent={<SectionLabel>{`On Alcove · ${matches?.length ?? 0}`}</SectionLabel>}
-        renderItem={({ item: contact }) => (
-          <ContactRow
-            contact={contact}
-            onPress={() => navigation.navigate('Chat', { conversationId: contact.accountId })}
-          />
-        )}
-        emptyState={
-          <EmptyState
-            title={query === '' ? 'No contacts yet' : 'No one found'}
-            message="Add someone who uses Alcove by their phone number."
-            action={{ label: 'Add by number', onPress: openAddContact }}
-          />
-        }
-      />
+      {renderContent()}
     </Screen>
   );
 }
