@@ -23,7 +23,7 @@ const DISCLOSURES = [
   {
     icon: Radio,
     title: 'Your contacts can tell when you’re near',
-    detail: 'Anyone else in range can detect a phone using Alcove, but not your name or number.',
+    detail: 'Anyone in range can detect a phone using Alcove, and may see its Bluetooth name.',
   },
 ];
 
