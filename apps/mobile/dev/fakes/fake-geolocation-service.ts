@@ -1,5 +1,5 @@
 import type { Position } from '@alcove/protocol';
-import type { ErrorCallback, GeoPosition, SuccessCallback } from 'react-native-geolocation-service';
+import type { GeoPosition, SuccessCallback } from 'react-native-geolocation-service';
 import { createGeolocation, type GeolocationLibrary } from '../../src/native/geolocation';
 import type { CancelTimer, Clock } from '../../src/platform/clock';
 import type { OperatingSystem } from '../../src/platform/device-info';
@@ -10,7 +10,6 @@ export const INITIAL_POSITION: Position = {
   longitude: -77.03637,
   accuracyMeters: 12,
 };
-const POSITION_UNAVAILABLE_ERROR = { code: 2, message: 'No location provider available.' };
 
 /** Imitates react-native-geolocation-service, including its failures. */
 export class FakeGeolocationService implements GeolocationLibrary {
@@ -26,7 +25,7 @@ export class FakeGeolocationService implements GeolocationLibrary {
     private readonly clock: Clock,
   ) {}
 
-  watchPosition(onPosition: SuccessCallback, onError?: ErrorCallback): number {
+  watchPosition(onPosition: SuccessCallback, onError: () => void): number {
     const watchId = this.nextWatchId++;
 
     const reportPosition = (): void => {
@@ -36,7 +35,7 @@ export class FakeGeolocationService implements GeolocationLibrary {
         this.watches.set(watchId, this.clock.startTimer(POSITION_INTERVAL_MS, reportPosition));
       }
       if (this.isLocationEnabled) onPosition(this.createReading());
-      else onError?.(POSITION_UNAVAILABLE_ERROR);
+      else onError();
     };
 
     this.watches.set(watchId, undefined);

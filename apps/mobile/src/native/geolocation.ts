@@ -1,10 +1,21 @@
-import type * as GeolocationService from 'react-native-geolocation-service';
+import type {
+  GeoPosition,
+  GeoWatchOptions,
+  SuccessCallback,
+} from 'react-native-geolocation-service';
 import type { Clock } from '../platform/clock';
 import type { OperatingSystem } from '../platform/device-info';
 import { POSITION_INTERVAL_MS, type Geolocation } from '../platform/geolocation';
 
 /** The part of react-native-geolocation-service that the adapter uses. */
-export type GeolocationLibrary = Pick<typeof GeolocationService, 'watchPosition' | 'clearWatch'>;
+export interface GeolocationLibrary {
+  watchPosition: (
+    onPosition: SuccessCallback,
+    onError: () => void,
+    options: GeoWatchOptions,
+  ) => number;
+  clearWatch: (watchId: number) => void;
+}
 
 const MAX_CACHED_POSITION_AGE_MS = 15_000;
 
@@ -25,7 +36,7 @@ export function createGeolocation(
   clock: Clock,
 ): Geolocation {
   // Core Location starts with a cached position, and marks an invalid one by a negative accuracy.
-  function isUsable({ coords, timestamp }: GeolocationService.GeoPosition): boolean {
+  function isUsable({ coords, timestamp }: GeoPosition): boolean {
     if (operatingSystem === 'android') return true;
     return coords.accuracy >= 0 && clock.getTime() - timestamp <= MAX_CACHED_POSITION_AGE_MS;
   }
@@ -34,7 +45,7 @@ export function createGeolocation(
     watchPosition(listener) {
       let stopWatch: () => void;
 
-      function handlePosition(reading: GeolocationService.GeoPosition): void {
+      function handlePosition(reading: GeoPosition): void {
         const { latitude, longitude, accuracy } = reading.coords;
         if (isUsable(reading)) listener({ latitude, longitude, accuracyMeters: accuracy });
       }

@@ -19,10 +19,11 @@ export function LiveShareBanner({
   conversationId?: string;
 }): ReactElement | null {
   const { location } = useServices();
-  const shares = useLiveQuery(useMemo(() => location.watchOutgoingShares(), [location])) ?? [];
+  const shares = useLiveQuery(useMemo(() => location.watchOutgoingShares(), [location]));
+  if (!shares) return null;
+
   const openShare = shares.find((share) => share.conversationId === conversationId);
   const share = openShare ?? shares[0];
-
   if (!share) return null;
   if (!openShare && shares.length > 1) {
     return <StopSharingBanner message={`Sharing live location in ${shares.length} chats`} />;
