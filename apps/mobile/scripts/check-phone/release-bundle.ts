@@ -51,7 +51,8 @@ export function compileBundle(bundlePath: string): void {
     directory,
     'hermesc',
   );
-  runCommand(hermesc, ['-w', '-O', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
+  // Finding unsupported syntax needs no optimization, which takes most of the compile time.
+  runCommand(hermesc, ['-w', '-O0', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
 }
 
 /** Finds the modules from the `dev/` directory of any workspace. */

@@ -3,7 +3,6 @@ import { difference } from 'es-toolkit/array';
 import { runReactNativeScript } from './commands';
 import { listCaptures, listFiles, readText } from './files';
 
-const ANDROID_ONLY_MODULES = ['LockScreen'];
 const JAVA_SPECS_PATH =
   'android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs';
 const OBJECTIVE_C_SPECS_PATH = 'build/generated/ios/ReactCodegen/AlcoveSpecs/AlcoveSpecs.h';
@@ -19,9 +18,11 @@ export function checkTurboModules(appDirectory: string, outputDirectory: string)
     const javaSpec = readText(
       path.join(outputDirectory, JAVA_SPECS_PATH, `Native${name}Spec.java`),
     );
+    // A module that iOS lacks is loaded with `TurboModuleRegistry.get`, which can return null.
+    const isAndroidOnly = !readText(file).includes('getEnforcing');
     return [
       ...checkAndroidModule(appDirectory, name, javaSpec),
-      ...(ANDROID_ONLY_MODULES.includes(name) ? [] : checkIosModule(appDirectory, name, header)),
+      ...(isAndroidOnly ? [] : checkIosModule(appDirectory, name, header)),
     ];
   });
 }
