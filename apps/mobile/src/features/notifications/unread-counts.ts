@@ -3,6 +3,7 @@ import type { Database, Reader } from '../../database/database';
 import { messages } from '../../database/schema/messages';
 import type { IncomingMessageEvent } from '../../platform/push-service';
 import type { Unsubscribe } from '../../platform/unsubscribe';
+import { IS_UNREAD } from '../messaging/conversation-queries';
 
 interface UnreadListeners {
   onUnreadAdded: (event: IncomingMessageEvent) => void;
@@ -38,8 +39,6 @@ export function subscribeToUnreadCounts(
 }
 
 function readUnreadRows(reader: Reader): Promise<UnreadRow[]> {
-  // A literal, because SQLite does not match a bound parameter to the partial index.
-  const isUnread = sql`${messages.isUnread} = 1`;
   return reader
     .select({
       conversationId: messages.conversationId,
@@ -49,6 +48,6 @@ function readUnreadRows(reader: Reader): Promise<UnreadRow[]> {
       missedCallCount: sql<number>`sum(${messages.direction} = 'local')`,
     })
     .from(messages)
-    .where(isUnread)
+    .where(IS_UNREAD)
     .groupBy(messages.conversationId);
 }
