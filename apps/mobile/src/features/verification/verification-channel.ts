@@ -10,7 +10,7 @@ import type { Clock } from '../../platform/clock';
 import { createBackgroundJob } from '../../scheduling/background-job';
 
 type OmitRunIds<T> = T extends unknown ? Omit<T, 'senderRunId' | 'recipientRunId'> : never;
-type VerificationStep = OmitRunIds<VerificationPayload>;
+export type VerificationStep = OmitRunIds<VerificationPayload>;
 
 /** Announces one run to a contact's devices, and binds it to the first of them that is ready. */
 export interface VerificationChannel {
