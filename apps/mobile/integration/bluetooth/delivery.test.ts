@@ -57,10 +57,9 @@ describe('with the server stopped and a radio that disconnects at random', () =>
     const controllers = [first, second].map(({ adapters }) => adapters.bluetoothRadio.controller);
     controllers.forEach((controller, index) => {
       controller.mtu = mtu;
-      controller.disconnectionSchedule = fc.sample(fc.nat(16_000), {
+      controller.disconnectionSchedule = fc.sample(fc.noBias(fc.nat(16_000)), {
         seed: mtu + index,
         numRuns: 5,
-        unbiased: true,
       });
     });
     await setTransportMode(first, 'bluetoothOnly');

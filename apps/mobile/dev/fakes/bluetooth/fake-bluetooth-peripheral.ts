@@ -89,9 +89,12 @@ export class FakeBluetoothPeripheral implements PeripheralModule {
     mtu,
   }: RadioSignal & { kind: 'subscription' }): void {
     this.controller.addConnection(connectionId);
-    if (uuid !== this.service?.notifyUuid) return this.controller.dropConnection(connectionId);
-    this.mtuByConnectionId.set(connectionId, mtu);
-    this.events.emit('connectionOpen', { connectionId, mtu });
+    if (uuid === this.service?.notifyUuid) {
+      this.mtuByConnectionId.set(connectionId, mtu);
+      this.events.emit('connectionOpen', { connectionId, mtu });
+    } else {
+      this.controller.dropConnection(connectionId);
+    }
   }
 
   private acceptWrite({ connectionId, uuid, valueBase64 }: RadioSignal & { kind: 'write' }): void {

@@ -43,11 +43,17 @@ export function startDiscovery(
   /** Resolves when `address` may be connected to again. */
   async function maintainLink(address: string): Promise<void> {
     const connection = await bluetoothRadio.connectToPeripheral(address);
-    if (isStopped) return connection.closeConnection();
+    if (isStopped) {
+      connection.closeConnection();
+      return;
+    }
     const result = await openLink(connection);
-    if (result.status !== 'authenticated') return backoff.recordFailure(address, result.status);
-    backoff.recordSuccess(address);
-    await result.link.connection.closed;
+    if (result.status === 'authenticated') {
+      backoff.recordSuccess(address);
+      await result.link.connection.closed;
+    } else {
+      backoff.recordFailure(address, result.status);
+    }
   }
 
   function handleAdvertisement(address: string): void {

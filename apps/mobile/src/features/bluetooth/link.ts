@@ -57,12 +57,14 @@ export function createLink(
     switch (frame.kind) {
       case 'prekeyRequest':
       case 'envelope':
-        return handleRequest(frame);
+        handleRequest(frame);
+        break;
       case 'prekeyReply':
       case 'ack':
-        return handleReply(frame);
+        handleReply(frame);
+        break;
       case 'keepAlive':
-        return;
+        break;
     }
   }
 

@@ -5,7 +5,7 @@ import {
   SECOND_MS,
 } from '@alcove/protocol';
 import { noop, once } from 'es-toolkit/function';
-import type { ConnectionOptions, ScanMode, ScanOptions, State } from 'react-native-ble-plx';
+import type { ConnectionOptions, ScanOptions, State } from 'react-native-ble-plx';
 import type {
   BluetoothConnection,
   BluetoothPowerState,
@@ -50,10 +50,8 @@ const POWER_STATES: Record<`${State}`, BluetoothPowerState> = {
   PoweredOn: 'on',
 };
 
-// The library's enumerations cannot be imported without loading its native module.
-const SCAN_MODE_BALANCED = 1 as ScanMode.Balanced;
 /** Without `allowDuplicates`, iOS would not report a phone that returns into range. */
-const SCAN_OPTIONS: ScanOptions = { allowDuplicates: true, scanMode: SCAN_MODE_BALANCED };
+const SCAN_OPTIONS: ScanOptions = { allowDuplicates: true };
 /** iOS ignores `requestMTU` and negotiates by itself. Without `timeout` it waits for ever. */
 const CONNECTION_OPTIONS: ConnectionOptions = { requestMTU: 517, timeout: 15 * SECOND_MS };
 
@@ -133,8 +131,8 @@ function subscribeToPeripheral(
   });
 
   function handleNotification(valueBase64: string): void {
-    if (!confirmSubscription) return connection.receiveValue(valueBase64);
-    confirmSubscription();
+    if (confirmSubscription) confirmSubscription();
+    else connection.receiveValue(valueBase64);
     confirmSubscription = undefined;
   }
 
