@@ -23,7 +23,7 @@ export function OutOfRangeBanner({
     members.length === 1 ? 'Not nearby.' : `${absentCount} of ${members.length} not nearby.`;
   const consequence =
     transportMode === 'bluetoothOnly'
-      ? 'Messages wait until they’re in range.'
+      ? 'Messages wait until you’re in range.'
       : 'Messages use the internet after a minute.';
   return <Banner icon={BluetoothSearching} message={`${subject} ${consequence}`} />;
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CheckboxIndicator } from '../../components/CheckboxIndicator';
 import { Header } from '../../components/Header';
 import { Heading } from '../../components/Heading';
 import { SettingsRow } from '../../components/Row';
@@ -15,6 +14,7 @@ import { spacing } from '../../theme';
 import { BluetoothConsentSheet } from './BluetoothConsentSheet';
 import { BluetoothProblemBanner } from './BluetoothProblemBanner';
 import { NearbyContacts } from './NearbyContacts';
+import { RadioIndicator } from './RadioIndicator';
 import { TRANSPORT_MODE_TEXTS } from './transport-text';
 
 const TRANSPORT_MODES: TransportMode[] = ['internetOnly', 'preferBluetooth', 'bluetoothOnly'];
@@ -61,7 +61,7 @@ export function TransportScreen(): ReactElement {
             {...TRANSPORT_MODE_TEXTS[mode]}
             role="radio"
             aria-checked={mode === transportMode}
-            trailing={<CheckboxIndicator isChecked={mode === transportMode} />}
+            trailing={<RadioIndicator isChecked={mode === transportMode} />}
             onPress={() => selectMode(mode)}
           />
         ))}
