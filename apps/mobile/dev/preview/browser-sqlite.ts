@@ -1,9 +1,13 @@
-import { sealBytes, unsealBytes, type CryptoPrimitives } from '@alcove/crypto';
+import { managedNonce } from '@noble/ciphers/utils.js';
+import { gcm } from '@noble/ciphers/webcrypto.js';
 import initializeSqlite, { type Database, type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { FileSystem } from '../../src/platform/file-system';
 import type { Sqlite, SqlValue } from '../../src/platform/sqlite';
 
-const ENCRYPTION_LABEL = 'preview-database';
+// Every commit encrypts the whole image, so it uses the browser's own AES and small pages.
+const createCipher = managedNonce(gcm);
+const PAGE_SIZE_BYTES = 1024;
+const REVISION_SQL = "SELECT total_changes() || '/' || schema_version FROM pragma_schema_version";
 
 function loadImage({ capi, wasm }: Sqlite3Static, database: Database, image: Uint8Array): void {
   const pointer = wasm.allocFromTypedArray(image);
@@ -14,7 +18,7 @@ function loadImage({ capi, wasm }: Sqlite3Static, database: Database, image: Uin
 }
 
 /** Stands in for SQLCipher: a database in memory, saved as an encrypted file after each commit. */
-export function createBrowserSqlite(crypto: CryptoPrimitives, fileSystem: FileSystem): Sqlite {
+export function createBrowserSqlite(fileSystem: FileSystem): Sqlite {
   const initialization = initializeSqlite();
 
   return {
@@ -23,21 +27,25 @@ export function createBrowserSqlite(crypto: CryptoPrimitives, fileSystem: FileSy
       const fileKey = key.slice();
       const sqlite = await initialization;
       const database = new sqlite.oo1.DB();
+      let savedRevision: unknown;
 
       if (await fileSystem.hasPath(path)) {
-        const image = unsealBytes(
-          crypto,
-          fileKey,
-          ENCRYPTION_LABEL,
-          await fileSystem.readFile(path),
-        );
+        const file = await fileSystem.readFile(path);
+        const image = await createCipher(fileKey)
+          .decrypt(file)
+          .catch(() => null);
         if (!image) throw new Error('file is not a database');
         loadImage(sqlite, database, image);
+      } else {
+        database.exec(`PRAGMA page_size = ${PAGE_SIZE_BYTES}`);
       }
 
       async function saveImage(): Promise<void> {
+        const revision = database.selectValue(REVISION_SQL);
+        if (revision === savedRevision) return;
         const image = sqlite.capi.sqlite3_js_db_export(database);
-        await fileSystem.writeFile(path, sealBytes(crypto, fileKey, ENCRYPTION_LABEL, image));
+        await fileSystem.writeFile(path, await createCipher(fileKey).encrypt(image));
+        savedRevision = revision;
       }
 
       return {

@@ -50,7 +50,7 @@ export function createPreviewAdapters(options: DeviceOptions): PreviewAdapters {
     crypto: noblePrimitives,
     keystore: createKeystore(keychain),
     fileSystem,
-    sqlite: createBrowserSqlite(noblePrimitives, fileSystem),
+    sqlite: createBrowserSqlite(fileSystem),
     keyValueStorage: createKeyValueStorage(asyncStorage),
     appState: new FakeAppState(),
     deviceInfo: new FakeDeviceInfo(operatingSystem),

@@ -28,7 +28,7 @@ interface ProbeState {
   microphone: GainNode;
   signal: AudioScheduledSourceNode | null;
   connections: RTCPeerConnection[];
-  analysers: AnalyserNode[];
+  analysers: { track: MediaStreamTrack; analyser: AnalyserNode }[];
   received: ReceivedMedia;
 }
 
@@ -93,7 +93,7 @@ function observeRemoteTracks({ context, connections, analysers, received }: Prob
         if (track.kind === 'audio') {
           const analyser = new AnalyserNode(context, { smoothingTimeConstant: 0 });
           context.createMediaStreamSource(new MediaStream([track])).connect(analyser);
-          analysers.push(analyser);
+          analysers.push({ track, analyser });
           return;
         }
         const frameCounter = new WritableStream<VideoFrame>({
@@ -114,7 +114,8 @@ function startAudioAnalysis({ context, analysers, received }: ProbeState): void 
   const minLevelDb = -50;
 
   setInterval(() => {
-    const frequenciesHz = analysers.flatMap((analyser) => {
+    const frequenciesHz = analysers.flatMap(({ track, analyser }) => {
+      if (track.readyState === 'ended') return [];
       const levelsDb = new Float32Array(analyser.frequencyBinCount);
       analyser.getFloatFrequencyData(levelsDb);
       const peakLevelDb = Math.max(...levelsDb);
