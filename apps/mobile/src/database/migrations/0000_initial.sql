@@ -209,6 +209,7 @@ CREATE TABLE `own_profile` (
 CREATE TABLE `profile_recipients` (
 	`account_id` text PRIMARY KEY NOT NULL,
 	`transport` text,
+	`payload_id` text NOT NULL,
 	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
