@@ -17,6 +17,7 @@ export const profileRecipients = sqliteTable(
     ...accountReference,
     /** How the profile was last queued for them; null if it must go again with the next message. */
     transport: text('transport', { enum: ['internet', 'bluetooth'] }),
+    payloadId: text('payload_id').notNull(),
   },
   (table) => [primaryKey({ columns: [table.accountId] })],
 );

@@ -59,8 +59,12 @@ export function createProfileService(dependencies: Dependencies): ProfileService
     if (!profile || (await isAccountBlocked(transaction, accountId))) {
       return markProfileOutdated(transaction, accountId);
     }
+    // An older profile that waits for another transport would arrive later and replace this one.
+    const previous = await findRecipient(transaction, accountId);
+    if (previous) await outbox.cancelPayload(transaction, previous.payloadId);
+
     const deviceName = deviceInfo.getDeviceName().slice(0, MAX_DEVICE_NAME_LENGTH);
-    await outbox.enqueuePayload(transaction, {
+    const payloadId = await outbox.enqueuePayload(transaction, {
       to: { accountIds: [accountId] },
       type: 'message',
       route,
@@ -69,8 +73,8 @@ export function createProfileService(dependencies: Dependencies): ProfileService
     const transport = route.fallback === 'internet' ? 'internet' : route.transport;
     await transaction
       .insert(profileRecipients)
-      .values({ accountId, transport })
-      .onConflictDoUpdate({ target: profileRecipients.accountId, set: { transport } });
+      .values({ accountId, transport, payloadId })
+      .onConflictDoUpdate({ target: profileRecipients.accountId, set: { transport, payloadId } });
   }
 
   async function resendProfile(transaction: Transaction): Promise<void> {
