@@ -10,7 +10,7 @@ const ACCESS_TEXTS = {
   denied: {
     title: 'Find people you know',
     message:
-      'Alcove can check who in your address book has an account. It sends hashes of the numbers, never names, and the server keeps none of them.',
+      'Alcove can check who in your address book has an account. It sends the numbers in scrambled form, without names, and the server doesn’t keep them.',
   },
   blocked: {
     title: 'Address book access is off',

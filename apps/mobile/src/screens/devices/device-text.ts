@@ -27,6 +27,6 @@ export function describeUnconfirmedDevice({ createdAt, isNewer }: OwnDevice, now
   const day = formatDay(createdAt, now) === 'Today' ? 'today' : formatDate(createdAt);
   const advice = isNewer
     ? 'It can already receive your messages and calls. If it isn’t yours, remove it now. If it is,'
-    : 'It receives your messages and calls. Remove it if you no longer use it, or reinstalled Alcove there. Otherwise,';
+    : 'It also receives your messages. Remove it if you no longer use it, or if it was this phone before a reinstall. Otherwise,';
   return `Added ${day}, ${formatTime(createdAt)}. ${advice} compare this code with the one it shows.`;
 }

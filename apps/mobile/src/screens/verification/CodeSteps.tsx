@@ -5,13 +5,11 @@ import { CodeBoxes } from '../../components/CodeBoxes';
 import { isolateText } from '../../components/formatting/names';
 import type { Contact } from '../../features/contacts/contact-queries';
 import type { VerificationRun } from '../../features/verification/verification-run';
-import { useMainNavigation } from '../../navigation/routes';
 import { useServices } from '../../store/account-context';
 import { PhonePair } from './PhonePair';
 import { VerificationStep } from './VerificationStep';
 
 export function WaitingStep({ contact }: { contact: Contact }): ReactElement {
-  const navigation = useMainNavigation();
   const { connection } = useServices();
   const isOffline = useStore(connection.store, ({ status }) => status === 'disconnected');
   return (
@@ -24,7 +22,6 @@ export function WaitingStep({ contact }: { contact: Contact }): ReactElement {
           ? 'No connection. Go online, or choose a Bluetooth transport in Settings on both phones.'
           : 'Waiting for their phone…'
       }
-      footer={<Button variant="secondary" label="Cancel" onPress={() => navigation.goBack()} />}
     >
       <PhonePair state="waiting" />
     </VerificationStep>
@@ -44,7 +41,7 @@ export function CompareStep({ contact, digits, isConfirmed, run }: CompareStepPr
       stepNumber={1}
       title={`Does ${isolateText(contact.displayName)} see the same code?`}
       caption={'Hold the phones side by side.\nCompare every digit.'}
-      footer={
+      buttons={
         <>
           <Button variant="secondary" label="They’re different" onPress={run.rejectCodes} />
           <Button

@@ -25,7 +25,14 @@ export function PhonePair({ state }: { state: keyof typeof SYMBOLS }): ReactElem
   const phonesPath = state === 'touching' ? PHONES_TOUCHING_PATH : PHONES_APART_PATH;
   return (
     <View aria-hidden style={styles.drawing}>
-      <Svg width="100%" height="100%" viewBox={VIEW_BOX} fill="none" strokeLinecap="square">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={VIEW_BOX}
+        fill="none"
+        strokeLinecap="square"
+        style={StyleSheet.absoluteFill}
+      >
         <Path d={phonesPath} stroke={colors.textSecondary} strokeWidth={1.5} />
         <Path d={path} stroke={colors[color]} strokeWidth={3} />
       </Svg>
@@ -34,5 +41,5 @@ export function PhonePair({ state }: { state: keyof typeof SYMBOLS }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  drawing: { height: sizes.illustration },
+  drawing: { flexGrow: 1, minHeight: sizes.illustration / 2, maxHeight: sizes.illustration },
 });

@@ -53,7 +53,7 @@ export function VerifiedStep({ accountId }: { accountId: string }): ReactElement
   return (
     <VerificationStep
       {...texts}
-      footer={<Button label="Done" onPress={() => navigation.goBack()} />}
+      buttons={<Button label="Done" onPress={() => navigation.goBack()} />}
     >
       <View style={styles.badge}>
         <SecurityBadge state={contact.badgeState} size="huge" />
@@ -73,7 +73,7 @@ export function FailedStep({ contact, reason }: FailedStepProps): ReactElement {
   return (
     <VerificationStep
       {...FAILURE_TEXTS[reason]}
-      footer={
+      buttons={
         <>
           <Button variant="secondary" label="Close" onPress={() => navigation.goBack()} />
           <Button label="Try again" onPress={() => verification.startRun(contact.accountId)} />

@@ -32,7 +32,7 @@ export function TapUnavailableStep({ canRetry, run }: TapUnavailableStepProps): 
       stepNumber={2}
       title={canRetry ? 'The tap didn’t work.' : 'These phones can’t tap.'}
       description={`${cause} The code you compared is enough to verify each other.`}
-      footer={
+      buttons={
         <>
           {canRetry && <Button variant="secondary" label="Tap again" onPress={run.retryTap} />}
           <Button label="Verify with the code alone" onPress={run.finishWithoutTap} />

@@ -11,7 +11,8 @@ interface VerificationStepProps {
   description?: string;
   /** Shown below `children`. */
   caption?: string;
-  footer?: ReactNode;
+  /** They scroll with the content, so that "Codes match" is never reached before the code. */
+  buttons?: ReactNode;
   /** Centred in the free space. */
   children: ReactNode;
 }
@@ -19,12 +20,15 @@ interface VerificationStepProps {
 export function VerificationStep({
   stepNumber,
   caption,
+  buttons,
   children,
   ...stepProps
 }: VerificationStepProps): ReactElement {
   // The other phone advances the steps, so a screen reader has no focus change to follow.
   useAnnouncement(stepProps.title);
-  const overline = stepNumber ? `Verify in person · ${stepNumber} of 2` : 'Verify in person';
+  const overline = stepNumber
+    ? `Verify in person · ${stepNumber}\u00a0of\u00a02`
+    : 'Verify in person';
   return (
     <StepScreen hasBackButton overline={overline} {...stepProps}>
       <View aria-live="polite" style={styles.content}>
@@ -35,10 +39,12 @@ export function VerificationStep({
           </Text>
         )}
       </View>
+      <View style={styles.buttons}>{buttons}</View>
     </StepScreen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  buttons: { gap: spacing.sm, paddingTop: spacing.lg },
 });
