@@ -2,9 +2,9 @@ import { DAY_MS, MAX_ADDRESS_BOOK_HASHES_PER_DAY } from '@alcove/protocol';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import type { PermissionStatus } from '../../src/platform/permissions';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
-import { getContact, waitForBadge } from '../harness/chat';
+import { deliverText, getContact, markVerified, waitForBadge } from '../harness/chat';
 
-const { createRegisteredClient, getServer } = setUpHarness();
+const { createContactPair, createRegisteredClient, getServer } = setUpHarness();
 let contact: TestClient;
 let user: TestClient;
 
@@ -160,6 +160,22 @@ describe('a removed contact', () => {
     await user.services.contacts.addContactByNumber(contact.phoneE164);
 
     expect(await matchContacts()).toMatchObject([{ displayName: 'Colleague' }]);
+  });
+
+  it('leaves nothing about them in any table', async () => {
+    const [owner, removed] = await createContactPair();
+    await markVerified(owner, removed);
+    await deliverText(removed, owner, 'question');
+    await deliverText(owner, removed, 'answer');
+
+    await owner.services.contacts.removeContact(removed.accountId);
+
+    const tables = await owner.executeSql("SELECT name FROM sqlite_schema WHERE type = 'table'");
+    const traces = [removed.accountId, removed.deviceId, removed.phoneE164.slice(1)].join('|');
+    for (const name of tables.map(String)) {
+      const rows = await owner.executeSql(`SELECT * FROM ${name}`);
+      expect(rows.join(), name).not.toMatch(new RegExp(traces));
+    }
   });
 
   it('stays blocked', async () => {

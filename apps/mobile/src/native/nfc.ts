@@ -1,32 +1,33 @@
 import { base64 } from '@scure/base';
 import type NfcManager from 'react-native-nfc-manager';
-import type { NfcTech } from 'react-native-nfc-manager';
+import type { RegisterTagEventOpts } from 'react-native-nfc-manager';
 import type { OperatingSystem } from '../platform/device-info';
 import type { Nfc, NfcReaderHandlers } from '../platform/nfc';
 import type { Unsubscribe } from '../platform/unsubscribe';
 import type { Spec } from './specs/NativeCardEmulation';
 
 /** The part of react-native-nfc-manager's default export that the adapter uses. */
-export type NfcLibrary = Pick<
+export interface NfcLibrary extends Pick<
   typeof NfcManager,
   | 'cancelTechnologyRequest'
   | 'isEnabled'
   | 'isoDepHandler'
   | 'isSupported'
   | 'registerTagEvent'
-  | 'requestTechnology'
   | 'restartTechnologyRequestIOS'
   | 'setTimeout'
   | 'start'
   | 'unregisterTagEvent'
->;
+> {
+  requestTechnology(technology: string | string[], options: RegisterTagEventOpts): Promise<unknown>;
+}
 
 export interface CardEmulation extends Pick<Spec, 'isSupported' | 'sendResponse' | 'setEnabled'> {
   onCommand: (listener: (commandBase64: string) => void) => { remove: () => void };
 }
 
 // The library's enumerations cannot be imported without loading its native module.
-const ISO_DEP = 'IsoDep' as NfcTech.IsoDep;
+const ISO_DEP = 'IsoDep';
 const FLAG_READER_NFC_A = 0x01;
 const FLAG_READER_SKIP_NDEF_CHECK = 0x80;
 

@@ -9,11 +9,12 @@ import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { createBackgroundJob } from '../../scheduling/background-job';
 import { listEntryNumbers } from './address-book-numbers';
 import { readNumbersByAccount } from './contact-rows';
-import { mapInSlices, SLICE_LENGTH } from './map-in-slices';
+import { mapInSlices } from './map-in-slices';
 import { matchPhoneNumbers, type MatchDependencies } from './match-phone-numbers';
 import { storeMatches, type StoreDependencies } from './store-matches';
 
 const MATCHING_ROW_ID = 1;
+const MATCHES_PER_TRANSACTION = 50;
 
 type MatchingRow = typeof contactMatching.$inferSelect;
 type Quota = Pick<MatchingRow, 'quotaResetsAt' | 'remainingHashCount'>;
@@ -86,9 +87,10 @@ export function createContactMatchingService(dependencies: Dependencies): Contac
     const { quotaResetsAt, remainingHashCount } = await readQuota();
     if (numbers.length > remainingHashCount) return 'quotaExceeded';
 
-    for (const matches of chunk(await matchPhoneNumbers(dependencies, numbers), SLICE_LENGTH)) {
+    const matches = await matchPhoneNumbers(dependencies, numbers);
+    for (const batch of chunk(matches, MATCHES_PER_TRANSACTION)) {
       await database.runTransaction((transaction) =>
-        storeMatches(transaction, dependencies, matches, namesByNumber),
+        storeMatches(transaction, dependencies, batch, namesByNumber),
       );
       await clock.yieldToEventLoop();
     }

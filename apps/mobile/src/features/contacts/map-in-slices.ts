@@ -1,6 +1,7 @@
 import type { Clock } from '../../platform/clock';
 
-export const SLICE_LENGTH = 50;
+/** Keeps a slice of phone number parsing near one frame on Hermes. */
+export const SLICE_LENGTH = 20;
 
 /** Like `items.map`, but lets input and rendering run after every `SLICE_LENGTH` items. */
 export async function mapInSlices<Item, Result>(

@@ -6,9 +6,14 @@ import { selectNfcRole, startNfcExchange, type NfcRole } from './nfc-exchange';
 
 const RECORDS = { reader: new Uint8Array(128).fill(1), card: new Uint8Array(128).fill(2) };
 
+interface PhoneOptions {
+  localRecord?: Uint8Array;
+  operatingSystem?: OperatingSystem;
+}
+
 async function startPhone(
   role: NfcRole,
-  { localRecord = RECORDS[role], operatingSystem = 'android' as OperatingSystem } = {},
+  { localRecord = RECORDS[role], operatingSystem = 'android' }: PhoneOptions = {},
 ) {
   const nfc = createFakeNfc(operatingSystem);
   const handlers = { onResult: vi.fn(), onError: vi.fn() };
