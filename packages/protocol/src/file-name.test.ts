@@ -47,7 +47,10 @@ describe('for any input', () => {
   const inputs = fc.array(fragment).map((fragments) => fragments.join(''));
 
   function assertProperty(checkName: (name: string) => void) {
-    fc.assert(fc.property(inputs.map(sanitizeFileName), checkName), { seed: 1, numRuns: 1_000 });
+    const property = fc.property(inputs, (input) => {
+      checkName(sanitizeFileName(input));
+    });
+    fc.assert(property, { seed: 1, numRuns: 1_000 });
   }
 
   it('returns one path segment without reserved or directional characters', () => {

@@ -37,7 +37,9 @@ export class FakeTransferLibrary implements FileTransferLibrary {
         fs.createReadStream(path),
         (totalBytesSent) => progress?.({ jobId, totalBytesSent, totalBytesExpectedToSend }),
       );
-      const [response] = await Promise.all([waitForResponse(request), pipeline(chunks, request)]);
+      // A refusal can arrive before the body is sent. A failure here also fails the request.
+      pipeline(chunks, request).catch(() => request.destroy());
+      const response = await waitForResponse(request);
       return { statusCode: response.statusCode, body: await text(response) };
     };
     const promise = sendFile();

@@ -1,4 +1,5 @@
 import { generateRandomId } from '@alcove/crypto';
+import type { FileContent } from '@alcove/protocol';
 import { eq, isNull } from 'drizzle-orm';
 import { pick } from 'es-toolkit/object';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -35,7 +36,7 @@ export interface AvatarService {
   store: StoreApi<AvatarState>;
   /** Never rejects: without its image, an avatar shows initials. */
   loadImage: (blobId: string) => Promise<void>;
-  prepareAvatar: (picked: PickedFile) => Promise<Draft>;
+  prepareAvatar: (picked: PickedFile) => Promise<Draft<FileContent>>;
   /** Null removes the avatar. It works offline: contacts learn of a new one after its upload. */
   setOwnAvatar: (draft: Draft | null) => Promise<void>;
   dispose: () => void;
