@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { deliverText, getContact, setUpHarness } from '../harness';
+import { setUpHarness } from '../harness';
+import { deliverText, getContact } from '../harness/chat';
 
 const harness = setUpHarness();
 
