@@ -42,5 +42,13 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
     setError(null);
   }
 
-  return { avatar, name, error, hasChanges, isSaving, changeName, saveProfile };
+  return {
+    avatar,
+    name,
+    error,
+    hasChanges,
+    isSaving: isSaving || avatar.isPreparing,
+    changeName,
+    saveProfile,
+  };
 }
