@@ -26,10 +26,12 @@ function corruptSignals(
   const { enqueuePayload } = outbox;
   vi.spyOn(outbox, 'enqueuePayload').mockImplementation((transaction, outgoing) => {
     const { payload } = outgoing;
-    if (payload.kind === 'callLink' && payload.signal.kind === kind) {
-      const bytes = Reflect.get(payload.signal, field) as Uint8Array;
+    const signal =
+      payload.kind === 'callLink' && payload.signals.find((entry) => entry.kind === kind);
+    if (signal) {
+      const bytes = Reflect.get(signal, field) as Uint8Array;
       Reflect.set(
-        payload.signal,
+        signal,
         field,
         bytes.map((byte, index) => (index === 0 ? byte ^ 1 : byte)),
       );

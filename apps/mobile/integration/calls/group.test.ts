@@ -92,7 +92,7 @@ it('holds an offer and its candidates until the roster arrives', async () => {
       ([, payload, { sender }]) =>
         sender.accountId === offerer.accountId &&
         payload.kind === 'callLink' &&
-        payload.signal.kind === 'candidates',
+        payload.signals.some(({ kind }) => kind === 'candidate'),
     ),
   );
 

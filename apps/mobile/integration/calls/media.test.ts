@@ -1,4 +1,5 @@
 import { CALL_CONNECTING_TIMEOUT_MS } from '@alcove/protocol';
+import { partition } from 'es-toolkit/array';
 import { afterEach, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { RELEASE_CONNECTION_POLICY } from '../../src/platform/connection-policy';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
@@ -131,6 +132,24 @@ describe('controls', () => {
 });
 
 describe('network', () => {
+  it('connects when the ICE candidates arrive before their description', async () => {
+    for (const { services } of [offerer, answerer]) {
+      const { handlePayload } = services.calls;
+      vi.spyOn(services.calls, 'handlePayload').mockImplementation(
+        (transaction, payload, context) => {
+          if (payload.kind === 'callLink') {
+            payload.signals = partition(payload.signals, ({ kind }) => kind === 'candidate').flat();
+          }
+          return handlePayload(transaction, payload, context);
+        },
+      );
+    }
+
+    await connectCall(offerer, [answerer]);
+
+    expect(getLatestConnection(answerer).isPlaying('audio')).toBe(true);
+  });
+
   it.each(['offerer', 'answerer'] as const)(
     "reconnects with the same keys when the %s's network changes",
     async (role) => {

@@ -6,7 +6,7 @@ import { memberIdsSchema } from './messaging';
 /** The caller included. */
 export const MAX_CALL_PARTICIPANT_COUNT = 8;
 export const MAX_CALL_INVITEE_COUNT = 8;
-export const MAX_CANDIDATE_BATCH_SIZE = 32;
+export const MAX_LINK_SIGNAL_BATCH_SIZE = 32;
 
 export const CALL_RINGING_TIMEOUT_MS = 45 * SECOND_MS;
 /** Also bounds reconnecting, and how long a signal waits for the roster that names its sender. */
@@ -74,16 +74,12 @@ const linkSignalSchema = z.discriminatedUnion('kind', [
   }),
   z.object({ kind: z.literal('confirm'), mac: macSchema }),
   z.object({
-    kind: z.literal('candidates'),
-    candidates: z
-      .array(
-        z.object({
-          candidate: z.string().max(1000),
-          sdpMid: z.string().max(32).nullable(),
-          sdpMLineIndex: z.int().min(0).max(1).nullable(),
-        }),
-      )
-      .max(MAX_CANDIDATE_BATCH_SIZE),
+    kind: z.literal('candidate'),
+    candidate: z.object({
+      candidate: z.string().max(1000),
+      sdpMid: z.string().max(32).nullable(),
+      sdpMLineIndex: z.int().nullable(),
+    }),
   }),
   z.object({ kind: z.literal('restartRequest'), generation: generationSchema }),
   z.object({
@@ -110,6 +106,10 @@ export const callPayloadSchema = z.discriminatedUnion('kind', [
     callId: randomIdSchema,
     signal: membershipSignalSchema,
   }),
-  z.object({ kind: z.literal('callLink'), callId: randomIdSchema, signal: linkSignalSchema }),
+  z.object({
+    kind: z.literal('callLink'),
+    callId: randomIdSchema,
+    signals: z.array(linkSignalSchema).max(MAX_LINK_SIGNAL_BATCH_SIZE),
+  }),
 ]);
 export type CallPayload = z.infer<typeof callPayloadSchema>;

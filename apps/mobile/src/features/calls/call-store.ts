@@ -27,7 +27,7 @@ export interface CallState {
   /** Everyone in the call's conversation but the user. Empty until the first query returns. */
   members: CallMember[];
   localMedia: LocalMediaState;
-  /** By account id. An entry exists from the peer's verified MAC until its link closes. */
+  /** By account id. An entry exists from when the peer starts its media until its link closes. */
   peerMedia: Record<string, PeerMediaState>;
 }
 

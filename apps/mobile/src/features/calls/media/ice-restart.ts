@@ -1,6 +1,7 @@
-import type { CallSignalOf, LinkSignal } from '@alcove/protocol';
+import type { CallSignalOf } from '@alcove/protocol';
 import type { PeerConnection } from '../../../platform/peer-connection';
 import type { LoadIceServers } from './ice-servers';
+import type { SendSignal } from './signal-sender';
 
 /** Finds a new network route for a link, which keeps its keys. Only the offerer makes offers. */
 export interface IceRestart {
@@ -14,7 +15,7 @@ interface Dependencies {
   isOfferer: boolean;
   loadIceServers: LoadIceServers;
   peerConnection: PeerConnection;
-  sendSignal: (signal: LinkSignal) => Promise<void>;
+  sendSignal: SendSignal;
 }
 
 export function createIceRestart(dependencies: Dependencies): IceRestart {
@@ -24,18 +25,20 @@ export function createIceRestart(dependencies: Dependencies): IceRestart {
   async function sendOffer(): Promise<void> {
     const sessionDescription = await peerConnection.restartIce(await loadIceServers());
     generation += 1;
-    await sendSignal({ kind: 'restartOffer', generation, sessionDescription });
+    sendSignal({ kind: 'restartOffer', generation, sessionDescription });
   }
 
   return {
-    requestRestart: () =>
-      isOfferer ? sendOffer() : sendSignal({ kind: 'restartRequest', generation }),
+    async requestRestart() {
+      if (isOfferer) await sendOffer();
+      else sendSignal({ kind: 'restartRequest', generation });
+    },
 
     async handleSignal(signal) {
       if (!isOfferer && signal.kind === 'restartOffer') {
         generation = signal.generation;
         const sessionDescription = await peerConnection.acceptOffer(signal.sessionDescription);
-        await sendSignal({ kind: 'restartAnswer', generation, sessionDescription });
+        sendSignal({ kind: 'restartAnswer', generation, sessionDescription });
       }
       // A request or an answer of an earlier generation has crossed a newer offer.
       if (!isOfferer || signal.generation !== generation) return;

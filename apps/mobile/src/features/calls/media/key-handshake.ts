@@ -11,8 +11,9 @@ import {
   type PendingCallAnswer,
   type PendingCallOffer,
 } from '@alcove/crypto';
-import type { CallSignalOf, LinkSignal } from '@alcove/protocol';
+import type { CallSignalOf } from '@alcove/protocol';
 import type { PeerConnection } from '../../../platform/peer-connection';
+import type { SendSignal } from './signal-sender';
 
 type HandshakeState =
   | { expectedKind: 'offer' | null }
@@ -31,8 +32,7 @@ interface Dependencies {
   crypto: CryptoPrimitives;
   isOfferer: boolean;
   peerConnection: PeerConnection;
-  /** Stores `chatKey` in the transaction that queues `signal`. */
-  sendSignal: (signal: LinkSignal, chatKey?: ChatKey) => Promise<void>;
+  sendSignal: SendSignal;
 }
 
 export function createKeyHandshake(dependencies: Dependencies): KeyHandshake {
@@ -62,7 +62,7 @@ export function createKeyHandshake(dependencies: Dependencies): KeyHandshake {
     state = { expectedKind: 'confirm', pendingAnswer };
     // The offerer's frames can overtake its `confirm`. They stay unplayed until that verifies.
     await enableEncryption(pendingAnswer.unconfirmedKeys);
-    await sendSignal({ kind: 'answer', ...answer }, chatKey);
+    sendSignal({ kind: 'answer', ...answer }, chatKey);
     return null;
   }
 
@@ -71,11 +71,9 @@ export function createKeyHandshake(dependencies: Dependencies): KeyHandshake {
     pendingOffer: PendingCallOffer,
   ): Promise<ChatKey> {
     const { confirmation, keys } = acceptCallAnswer(crypto, context, pendingOffer, answer);
+    sendSignal({ kind: 'confirm', ...confirmation }, keys.chatKey);
     await enableEncryption(keys);
-    await Promise.all([
-      peerConnection.acceptAnswer(answer.sessionDescription),
-      sendSignal({ kind: 'confirm', ...confirmation }, keys.chatKey),
-    ]);
+    await peerConnection.acceptAnswer(answer.sessionDescription);
     return keys.chatKey;
   }
 
@@ -84,7 +82,7 @@ export function createKeyHandshake(dependencies: Dependencies): KeyHandshake {
       const sessionDescription = await peerConnection.createOffer();
       const { offer, pendingOffer } = createCallOffer(crypto, context, sessionDescription);
       state = { expectedKind: 'answer', pendingOffer };
-      await sendSignal({ kind: 'offer', ...offer });
+      sendSignal({ kind: 'offer', ...offer });
     },
 
     async handleSignal(signal) {

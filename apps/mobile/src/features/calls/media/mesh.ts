@@ -110,12 +110,12 @@ export function createMesh(
   ];
 
   return {
-    handleSignal(sender, { callId, signal }) {
+    handleSignal(sender, { callId, signals }) {
       const { call } = store.getState();
       if (call?.callId !== callId || !call.memberIds.includes(sender.accountId)) return;
       const link = isActive(sender) ? links.get(sender.accountId) : undefined;
-      if (link) link.handleSignal(signal);
-      else signalBuffer.addSignal(sender.deviceId, signal);
+      if (link) signals.forEach(link.handleSignal);
+      else signalBuffer.addSignals(sender.deviceId, signals);
     },
     dispose() {
       isDisposed = true;

@@ -1,28 +1,24 @@
-import type { ChatKey, CryptoPrimitives } from '@alcove/crypto';
-import { MAX_CANDIDATE_BATCH_SIZE, type CallSignalOf, type LinkSignal } from '@alcove/protocol';
+import type { CryptoPrimitives } from '@alcove/crypto';
+import type { CallSignalOf, LinkSignal } from '@alcove/protocol';
 import { Mutex } from 'async-mutex';
 import { isEqual } from 'es-toolkit/predicate';
-import type { Database } from '../../../database/database';
 import type { Device } from '../../../database/schema/devices';
-import type { Outbox } from '../../../delivery/outbox';
 import type { LocalDevice } from '../../../devices/local-device';
 import type { Diagnostics } from '../../../diagnostics/diagnostics';
 import type { MediaSession } from '../../../platform/call-media';
-import type { Clock } from '../../../platform/clock';
 import type { IceTransportPolicy } from '../../../platform/connection-policy';
 import type {
-  IceCandidate,
   IceServer,
   PeerConnectionState,
+  RemoteMedia,
 } from '../../../platform/peer-connection';
-import { storeChatKey } from '../../../sessions/chat-keys';
 import type { SessionService } from '../../../sessions/session-service';
 import type { PeerMediaState } from '../call-store';
-import { enqueueCallPayload } from '../enqueue-call-payload';
 import type { LinkStatus } from '../machine/peers';
 import { createIceRestart } from './ice-restart';
 import type { LoadIceServers } from './ice-servers';
 import { createKeyHandshake } from './key-handshake';
+import { createSignalSender, type SignalSenderDependencies } from './signal-sender';
 
 export type MediaFlags = Pick<PeerMediaState, 'isMuted' | 'isCameraOn'>;
 
@@ -35,13 +31,10 @@ export interface PeerLink {
   closeLink: () => void;
 }
 
-export interface PeerLinkDependencies {
-  clock: Clock;
+export interface PeerLinkDependencies extends SignalSenderDependencies {
   crypto: CryptoPrimitives;
-  database: Database;
   diagnostics: Diagnostics;
   localDevice: LocalDevice;
-  outbox: Outbox;
   sessions: Pick<SessionService, 'activateChatKey' | 'deactivateChatKey'>;
 }
 
@@ -58,30 +51,33 @@ interface PeerLinkOptions {
   onMediaChange: (peerMedia: PeerMediaState | null) => void;
 }
 
-const INITIAL_FLAGS: MediaFlags = { isMuted: false, isCameraOn: false };
-
 export function createPeerLink(
   dependencies: PeerLinkDependencies,
   options: PeerLinkOptions,
 ): PeerLink {
-  const { clock, crypto, database, diagnostics, localDevice, outbox, sessions } = dependencies;
+  const { crypto, diagnostics, localDevice, sessions } = dependencies;
   const { callId, device, loadIceServers, onStatusChange, onMediaChange } = options;
   const isOfferer = localDevice.identity.deviceId < device.id;
   const mutex = new Mutex();
-  const unsentCandidates: IceCandidate[] = [];
+  const sendSignal = createSignalSender(dependencies, {
+    callId,
+    deviceId: device.id,
+    onError: (error) => reportFailure('connectionFailed', error),
+  });
   let transportState: PeerConnectionState = 'connecting';
   /** Null until the key exchange has succeeded. */
-  let peerMedia: PeerMediaState | null = null;
-  let sentFlags = INITIAL_FLAGS;
+  let remoteMedia: RemoteMedia | null = null;
+  /** The peer's first `mediaState` shows that it has verified this device's MAC and is sending. */
+  let hasPeerStartedMedia = false;
+  let sentFlags: MediaFlags | null = null;
   let isClosed = false;
 
   const peerConnection = options.session.createPeerConnection({
     iceServers: options.iceServers,
     iceTransportPolicy: options.iceTransportPolicy,
     onIceCandidate(candidate) {
-      unsentCandidates.push(candidate);
       // Queued behind the running operation, so that it follows the description it belongs to.
-      if (unsentCandidates.length === 1) enqueueOperation(sendCandidates);
+      enqueueOperation(() => sendSignal({ kind: 'candidate', candidate }));
     },
     onStateChange(state) {
       transportState = state;
@@ -106,35 +102,20 @@ export function createPeerLink(
   ): void {
     mutex
       .runExclusive(() => (isClosed ? undefined : operation()))
-      .catch((error: unknown) => {
-        if (isClosed) return;
-        diagnostics.recordError(`call.${failureStatus}`, error);
-        onStatusChange(failureStatus);
-      });
+      .catch((error: unknown) => reportFailure(failureStatus, error));
   }
 
-  function sendSignal(signal: LinkSignal, chatKey?: ChatKey): Promise<void> {
-    return database.runTransaction(async (transaction) => {
-      if (chatKey) await storeChatKey(transaction, device.id, chatKey, clock.getTime());
-      const payload = { kind: 'callLink', callId, signal } as const;
-      await enqueueCallPayload(transaction, outbox, { deviceId: device.id }, payload);
-    });
+  function reportFailure(status: LinkStatus, error: unknown): void {
+    if (isClosed) return;
+    diagnostics.recordError(`call.${status}`, error);
+    onStatusChange(status);
   }
 
-  async function sendCandidates(): Promise<void> {
-    // Candidates are gathered in bursts, and one envelope carries a whole burst.
-    await clock.yieldToEventLoop();
-    while (unsentCandidates.length > 0) {
-      const candidates = unsentCandidates.splice(0, MAX_CANDIDATE_BATCH_SIZE);
-      await sendSignal({ kind: 'candidates', candidates });
-    }
-  }
-
-  async function sendLocalFlags(): Promise<void> {
+  function sendLocalFlags(): void {
     const flags = options.getLocalFlags();
-    if (!peerMedia || isEqual(flags, sentFlags)) return;
+    if (!remoteMedia || isEqual(flags, sentFlags)) return;
     sentFlags = flags;
-    await sendSignal({ kind: 'mediaState', ...flags });
+    sendSignal({ kind: 'mediaState', ...flags });
   }
 
   async function advanceHandshake(
@@ -142,28 +123,29 @@ export function createPeerLink(
   ): Promise<void> {
     const chatKey = await handshake.handleSignal(signal);
     if (!chatKey) return;
-    const remoteMedia = await peerConnection.startMedia();
+    remoteMedia = await peerConnection.startMedia();
     if (isClosed) return;
     sessions.activateChatKey(device.id, chatKey);
-    peerMedia = { remoteMedia, ...INITIAL_FLAGS };
-    onMediaChange(peerMedia);
-    reportStatus();
-    enqueueOperation(sendLocalFlags);
+    sendLocalFlags();
   }
 
   function applyPeerFlags({ isMuted, isCameraOn }: MediaFlags): void {
-    if (peerMedia) onMediaChange({ ...peerMedia, isMuted, isCameraOn });
+    if (!remoteMedia) return;
+    onMediaChange({ remoteMedia, isMuted, isCameraOn });
+    if (hasPeerStartedMedia) return;
+    hasPeerStartedMedia = true;
+    reportStatus();
   }
 
   function reportStatus(): void {
-    if (!peerMedia) return;
+    if (!hasPeerStartedMedia) return;
     onStatusChange(transportState === 'connected' ? 'connected' : 'reconnecting');
     restartIfInterrupted();
   }
 
   function restartIfInterrupted(): void {
     const isInterrupted = transportState === 'disconnected' || transportState === 'failed';
-    if (peerMedia && isInterrupted) enqueueOperation(iceRestart.requestRestart);
+    if (remoteMedia && isInterrupted) enqueueOperation(iceRestart.requestRestart);
   }
 
   function handleSignal(signal: LinkSignal): void {
@@ -173,8 +155,8 @@ export function createPeerLink(
       case 'confirm':
         enqueueOperation(() => advanceHandshake(signal), 'encryptionFailed');
         break;
-      case 'candidates':
-        enqueueOperation(() => peerConnection.addIceCandidates(signal.candidates));
+      case 'candidate':
+        enqueueOperation(() => peerConnection.addIceCandidates([signal.candidate]));
         break;
       case 'mediaState':
         enqueueOperation(() => applyPeerFlags(signal));
@@ -182,7 +164,7 @@ export function createPeerLink(
       case 'restartRequest':
       case 'restartOffer':
       case 'restartAnswer':
-        enqueueOperation(() => (peerMedia ? iceRestart.handleSignal(signal) : undefined));
+        enqueueOperation(() => (remoteMedia ? iceRestart.handleSignal(signal) : undefined));
         break;
     }
   }
@@ -191,7 +173,7 @@ export function createPeerLink(
 
   return {
     handleSignal,
-    sendLocalFlags: () => enqueueOperation(sendLocalFlags),
+    sendLocalFlags,
     restartIfInterrupted,
     closeLink() {
       isClosed = true;

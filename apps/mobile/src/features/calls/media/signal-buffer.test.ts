@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { FakeClock } from '../../../../dev/fakes/fake-clock';
 import { createSignalBuffer } from './signal-buffer';
 
-const SIGNAL: LinkSignal = { kind: 'candidates', candidates: [] };
+const SIGNAL: LinkSignal = { kind: 'restartRequest', generation: 0 };
 
 it.each([
   [CALL_CONNECTING_TIMEOUT_MS - 1, [SIGNAL]],
@@ -11,7 +11,7 @@ it.each([
 ])('holds a signal only until the connecting timeout: %i ms', (elapsedMs, expectedSignals) => {
   const clock = new FakeClock();
   const buffer = createSignalBuffer(clock);
-  buffer.addSignal('device', SIGNAL);
+  buffer.addSignals('device', [SIGNAL]);
 
   clock.advanceTime(elapsedMs);
 
@@ -21,7 +21,7 @@ it.each([
 it('bounds the signals of one device', () => {
   const buffer = createSignalBuffer(new FakeClock());
 
-  for (let index = 0; index < 1000; index++) buffer.addSignal('device', SIGNAL);
+  for (let index = 0; index < 1000; index++) buffer.addSignals('device', [SIGNAL]);
 
   expect(buffer.takeSignals('device')).toHaveLength(32);
 });
