@@ -18,7 +18,7 @@ export function AvatarField({ form, name }: { form: AvatarForm; name: string }):
         <Touchable aria-hidden onPress={choosePhoto}>
           <Avatar accountId={accountId} name={name} size="large" photoUri={photoUri} />
         </Touchable>
-        <View>
+        <View style={styles.links}>
           {isPreparing ? (
             <Spinner label="Encrypting photo" />
           ) : (
@@ -38,6 +38,7 @@ export function AvatarField({ form, name }: { form: AvatarForm; name: string }):
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  links: { flexShrink: 1 },
   // Tall enough for both links, so that the fields below stay still when the second appears.
   row: {
     minHeight: 2 * sizes.touchTarget,

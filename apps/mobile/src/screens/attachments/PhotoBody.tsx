@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatFileSize } from '../../components/formatting/quantities';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -25,31 +25,42 @@ export function PhotoBody(props: MessageBodyProps & { content: PhotoContent }): 
   const blob = useMessageBlob(message.sequence);
   const { readableBlobId: blobId, transferAction } = blob;
   const aspectRatio = content.photo.width / content.photo.height;
-
-  function openPhoto(): void {
-    if (blobId) navigation.navigate('Photo', { blobId, name: content.name, aspectRatio });
-    else onSelect();
-  }
+  const fileSize = formatFileSize(content.file.sizeBytes);
 
   return (
     <View style={styles.body}>
-      <Touchable
-        aria-label={transferAction ? `Photo: ${transferAction.label}` : 'Open photo'}
-        onPress={transferAction?.onPress ?? openPhoto}
-        onLongPress={onSelect}
+      <View
         style={[
           styles.frame,
           { aspectRatio: clamp(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO) },
         ]}
       >
-        {blobId && <Photo blobId={blobId} resizeMode="cover" />}
-        {(transferAction ?? blob.state === 'expired') && (
-          <View style={styles.action}>
-            <Icon icon={transferAction?.icon ?? ImageIcon} color="accentText" />
-            <Text variant="labelMedium">{formatFileSize(content.file.sizeBytes)}</Text>
-          </View>
+        {blobId && (
+          <Touchable
+            aria-label="Open photo"
+            onPress={() =>
+              navigation.navigate('Photo', { blobId, name: content.name, aspectRatio })
+            }
+            onLongPress={onSelect}
+            style={StyleSheet.absoluteFill}
+          >
+            <Photo blobId={blobId} resizeMode="cover" />
+          </Touchable>
         )}
-      </Touchable>
+        {transferAction && (
+          <Touchable
+            aria-label={`${transferAction.label}: photo, ${fileSize}`}
+            onPress={transferAction.onPress}
+            style={styles.action}
+          >
+            <Icon icon={transferAction.icon} color="accentText" />
+            <Text variant="labelMedium">{fileSize}</Text>
+          </Touchable>
+        )}
+        {blob.state === 'expired' && (
+          <Icon icon={ImageIcon} size="large" color="textSecondary" label="Photo" />
+        )}
+      </View>
       <TransferStatus blob={blob} colors={getBubbleColors(message)} />
     </View>
   );
@@ -67,7 +78,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.border,
   },
   action: {
-    position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

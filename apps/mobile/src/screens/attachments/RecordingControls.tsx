@@ -1,5 +1,5 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -44,7 +44,12 @@ export function RecordingControls({
         />
       ) : (
         <>
-          <IconButton icon={Square} label="Stop recording" color="danger" onPress={stopRecording} />
+          <IconButton
+            icon={CircleStop}
+            label="Stop recording"
+            color="danger"
+            onPress={stopRecording}
+          />
           <Waveform waveform={recording.waveform} fraction={1} colors={SURFACE_COLORS} />
           <Duration durationMs={recording.durationMs} color="danger" />
         </>
