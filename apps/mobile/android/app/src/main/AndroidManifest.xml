@@ -70,6 +70,8 @@
     android:usesCleartextTraffic="${usesCleartextTraffic}">
 
     <meta-data android:name="com.google.android.geo.API_KEY" android:value="${googleMapsApiKey}" />
+    <!-- React Native's cookie store loads WebView, which may otherwise send Google usage metrics. -->
+    <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
 
     <activity
       android:name=".MainActivity"
