@@ -19,6 +19,7 @@ export class FakePhoneStorage {
   readonly rootDirectory = fs.mkdtempSync(path.join(tmpdir(), 'alcove-phone-'));
   readonly documentsDirectory = `${this.rootDirectory}/documents`;
   readonly cachesDirectory = `${this.rootDirectory}/caches`;
+  readonly externalCachesDirectory = `${this.rootDirectory}/external-caches`;
   readonly temporaryDirectory: string;
   readonly keychainItems = new Map<string, string>();
   readonly asyncStorageItems = new Map<string, string>();
@@ -68,6 +69,7 @@ export class FakePhoneStorage {
     for (const directory of [
       this.documentsDirectory,
       this.cachesDirectory,
+      this.externalCachesDirectory,
       this.temporaryDirectory,
     ]) {
       fs.mkdirSync(directory, { recursive: true });

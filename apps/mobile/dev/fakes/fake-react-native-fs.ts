@@ -9,6 +9,7 @@ import { FaultInjector } from './fault-injector';
 export class FakeReactNativeFs implements FileSystemLibrary {
   readonly DocumentDirectoryPath: string;
   readonly CachesDirectoryPath: string;
+  readonly ExternalCachesDirectoryPath: string;
   readonly TemporaryDirectoryPath: string;
 
   constructor(
@@ -17,6 +18,8 @@ export class FakeReactNativeFs implements FileSystemLibrary {
   ) {
     this.DocumentDirectoryPath = storage.documentsDirectory;
     this.CachesDirectoryPath = storage.cachesDirectory;
+    this.ExternalCachesDirectoryPath =
+      storage.operatingSystem === 'ios' ? '' : storage.externalCachesDirectory;
     this.TemporaryDirectoryPath = storage.temporaryDirectory;
   }
 

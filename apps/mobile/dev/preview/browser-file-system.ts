@@ -8,6 +8,7 @@ const directories: Directories = {
   data: '/documents/data',
   temporary: '/temporary',
   caches: '/caches',
+  externalCaches: null,
 };
 
 /** The directories that the operating system creates for an app. */

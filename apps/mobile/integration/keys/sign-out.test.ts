@@ -1,4 +1,4 @@
-import { cpSync } from 'node:fs';
+import { cpSync, writeFileSync } from 'node:fs';
 import { MAX_RETRY_DELAY_MS, SECOND_MS } from '@alcove/protocol';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { readLocalAccount } from '../../src/features/auth/local-account';
@@ -48,6 +48,16 @@ describe('sign-out', () => {
 
     expect(await localNotifications.hasNotifications()).toBe(false);
     expect(await assistantShortcuts.hasContacts()).toBe(false);
+  });
+
+  it("deletes the map tiles in Android's external cache directory", async () => {
+    const client = installTestClient({ operatingSystem: 'android' });
+    await client.launchApp();
+    writeFileSync(`${client.storage.externalCachesDirectory}/map_cache.db`, 'tiles');
+
+    await client.lifecycle.eraseDevice();
+
+    expect(listStoredLocations(client)).toEqual([]);
   });
 
   it('closes the database that the services hold', async () => {

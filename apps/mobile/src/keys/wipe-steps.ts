@@ -27,6 +27,7 @@ interface WipeStep {
 function listWipeSteps(adapters: PlatformAdapters): WipeStep[] {
   const { assistantShortcuts, fileSystem, localNotifications } = adapters;
   const paths = getStoragePaths(fileSystem);
+  const { externalCaches } = fileSystem.directories;
   return [
     // Either of the first two steps makes all account data undecryptable.
     createPathStep('installationSecret', fileSystem, paths.installationSecret),
@@ -45,6 +46,7 @@ function listWipeSteps(adapters: PlatformAdapters): WipeStep[] {
     createPathStep('files', fileSystem, fileSystem.directories.data),
     createSystemDirectoryStep(fileSystem, fileSystem.directories.temporary),
     createSystemDirectoryStep(fileSystem, fileSystem.directories.caches),
+    ...(externalCaches === null ? [] : [createSystemDirectoryStep(fileSystem, externalCaches)]),
     createSettingsStep(adapters.keyValueStorage),
   ];
 }

@@ -7,6 +7,7 @@ export type FileSystemLibrary = Pick<
   typeof ReactNativeFs,
   | 'CachesDirectoryPath'
   | 'DocumentDirectoryPath'
+  | 'ExternalCachesDirectoryPath'
   | 'TemporaryDirectoryPath'
   | 'appendFile'
   | 'exists'
@@ -26,6 +27,8 @@ function getDirectories(library: FileSystemLibrary): Directories {
     // NSTemporaryDirectory() ends with a slash.
     temporary: library.TemporaryDirectoryPath.replace(/\/$/, ''),
     caches: library.CachesDirectoryPath,
+    // Empty on iOS, and null on Android while the storage is not mounted.
+    externalCaches: library.ExternalCachesDirectoryPath || null,
   };
 }
 

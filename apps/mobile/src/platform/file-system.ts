@@ -8,6 +8,8 @@ export interface Directories {
   readonly temporary: string;
   /** Written by the system and by libraries. On Android it is the same directory as `temporary`. */
   readonly caches: string;
+  /** Android's cache directory on shared storage. Google Maps keeps the viewed tiles there. */
+  readonly externalCaches: string | null;
 }
 
 export interface FileSystem {
