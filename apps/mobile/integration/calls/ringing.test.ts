@@ -179,6 +179,15 @@ describe('a refused call', () => {
     },
   );
 
+  it('starts the call after the caller denies the headset permission', async () => {
+    const { permissions } = caller.adapters;
+    permissions.setStatus('headset', 'denied');
+    permissions.setPromptResult('headset', 'blocked');
+
+    expect(await startCall(caller, [callee])).toBeNull();
+    expect(permissions.getStatus('headset')).toBe('blocked');
+  });
+
   it('keeps ringing when the callee has denied the microphone', async () => {
     callee.adapters.permissions.setStatus('microphone', 'blocked');
     onTestFinished(() => callee.adapters.permissions.setStatus('microphone', 'granted'));

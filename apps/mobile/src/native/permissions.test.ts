@@ -97,6 +97,18 @@ describe('requestPermission', () => {
     expect(await createPermissions(library, IOS).requestPermission('bluetooth')).toBe('granted');
   });
 
+  it.each([
+    { platform: ANDROID_14, expected: ['android.permission.BLUETOOTH_CONNECT'] },
+    { platform: ANDROID_11, expected: [] },
+    { platform: IOS, expected: [] },
+  ])('requests $expected for a headset on $platform', async ({ platform, expected }) => {
+    const library = new FakePermissionsLibrary();
+
+    await createPermissions(library, platform).requestPermission('headset');
+
+    expect(library.prompts.flat()).toEqual(expected);
+  });
+
   it('requests the location permission for Bluetooth before Android 12', async () => {
     const library = new FakePermissionsLibrary();
 

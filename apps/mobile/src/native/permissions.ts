@@ -26,6 +26,7 @@ const IOS_PERMISSIONS: PermissionMap = {
   bluetooth: ['ios.permission.BLUETOOTH'],
   camera: ['ios.permission.CAMERA'],
   contacts: ['ios.permission.CONTACTS'],
+  headset: [],
   location: ['ios.permission.LOCATION_WHEN_IN_USE'],
   microphone: ['ios.permission.MICROPHONE'],
 };
@@ -38,6 +39,7 @@ const ANDROID_PERMISSIONS: PermissionMap = {
   ],
   camera: ['android.permission.CAMERA'],
   contacts: ['android.permission.READ_CONTACTS'],
+  headset: ['android.permission.BLUETOOTH_CONNECT'],
   // Android 12 ignores a request for the fine location without the coarse one.
   location: [
     'android.permission.ACCESS_COARSE_LOCATION',
@@ -83,8 +85,12 @@ export function createPermissions(
 function getSystemPermissions({ OS, Version }: PlatformVersion): PermissionMap {
   if (OS === 'ios') return IOS_PERMISSIONS;
   if (Number(Version) >= ANDROID_12_API_LEVEL) return ANDROID_PERMISSIONS;
-  // Before Android 12, a Bluetooth scan needs the location permission.
-  return { ...ANDROID_PERMISSIONS, bluetooth: ['android.permission.ACCESS_FINE_LOCATION'] };
+  // Before Android 12, a Bluetooth scan needs the location permission, and a headset needs none.
+  return {
+    ...ANDROID_PERMISSIONS,
+    bluetooth: ['android.permission.ACCESS_FINE_LOCATION'],
+    headset: [],
+  };
 }
 
 function combineStatuses(statusMap: StatusMap): PermissionStatus {

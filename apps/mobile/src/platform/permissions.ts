@@ -1,5 +1,5 @@
 export type PermissionName =
-  'bluetooth' | 'camera' | 'contacts' | 'location' | 'microphone' | 'notifications';
+  'bluetooth' | 'camera' | 'contacts' | 'headset' | 'location' | 'microphone' | 'notifications';
 
 /**
  * - `limited`: granted in part (selected contacts on iOS, approximate location on Android).

@@ -111,6 +111,8 @@ export function createCallActions(dependencies: ActionDependencies): CallActions
     const members = await readMembers(request.accountIds.map((accountId) => ({ accountId })));
     const refusal = await findRefusal(members, request.type);
     if (refusal) return refusal;
+    // After a denial the call goes ahead on the earpiece or the loudspeaker.
+    await permissions.requestPermission('headset');
     const setup = await createSetup(request);
     if (!setup) return { reason: 'leftGroup' };
 
