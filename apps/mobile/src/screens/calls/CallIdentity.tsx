@@ -2,7 +2,6 @@ import { formatPhoneNumber } from '@alcove/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { isolateText } from '../../components/formatting/names';
 import { SecurityBadge } from '../../components/SecurityBadge';
 import { Text } from '../../components/Text';
 import { selectLeastTrustedState } from '../../devices/badge-state';
@@ -20,7 +19,7 @@ export function CallIdentity({ contacts, children }: CallIdentityProps): ReactEl
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < sizes.compactScreenHeight;
   const contact = contacts.length === 1 ? contacts[0] : undefined;
-  const title = contact?.displayName ?? joinNames(contacts);
+  const title = contact?.displayName ?? 'Group call';
 
   if (contacts.length === 0) return <View style={styles.identity} />;
   return (
@@ -51,13 +50,6 @@ export function CallIdentity({ contacts, children }: CallIdentityProps): ReactEl
       {children}
     </View>
   );
-}
-
-export function joinNames(contacts: Contact[]): string {
-  return contacts
-    .map(({ displayName }) => isolateText(displayName))
-    .sort()
-    .join(', ');
 }
 
 const styles = StyleSheet.create({

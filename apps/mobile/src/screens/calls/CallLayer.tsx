@@ -7,7 +7,7 @@ import type { CallRequest } from '../../features/calls/call-actions';
 import { hasUserJoined, isCallOngoing, type Call } from '../../features/calls/machine/call';
 import { BrandLayout } from '../../navigation/BrandLayout';
 import { useServices } from '../../store/account-context';
-import { CallLayerContext } from '../../store/call-layer-context';
+import { CallScreenOpenContext, StartCallContext } from '../../store/call-layer-context';
 import { useIsPhoneLocked } from '../../store/use-is-phone-locked';
 import { CallEndedScreen } from './CallEndedScreen';
 import { CallRefusalDialog } from './CallRefusalDialog';
@@ -70,11 +70,11 @@ export function CallLayer({ children }: CallLayerProps): ReactElement {
   }
 
   return (
-    <CallLayerContext value={{ startCall, isCallScreenOpen }}>
-      <View aria-hidden={isCallScreenOpen} style={styles.navigator}>
+    <StartCallContext value={startCall}>
+      <View collapsable={false} aria-hidden={isCallScreenOpen} style={styles.navigator}>
         {isMinimized && <ReturnToCallBar call={call} onPress={() => setMinimizedCallId(null)} />}
         <SafeAreaInsetsContext value={isMinimized ? { ...insets, top: 0 } : insets}>
-          {children}
+          <CallScreenOpenContext value={isCallScreenOpen}>{children}</CallScreenOpenContext>
         </SafeAreaInsetsContext>
       </View>
       {call && isCallScreenOpen && (
@@ -83,7 +83,7 @@ export function CallLayer({ children }: CallLayerProps): ReactElement {
         </View>
       )}
       {refusedAction && <CallRefusalDialog {...refusedAction} />}
-    </CallLayerContext>
+    </StartCallContext>
   );
 }
 

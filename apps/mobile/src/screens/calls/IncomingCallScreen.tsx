@@ -13,8 +13,9 @@ import { useBackHandler } from '../../components/use-back-handler';
 import { isGroupCall, type Call } from '../../features/calls/machine/call';
 import { useServices } from '../../store/account-context';
 import { sizes, spacing } from '../../theme';
+import { describeGroup } from './call-text';
 import { CALL_TYPE_ICONS } from './CallButtons';
-import { CallIdentity, joinNames } from './CallIdentity';
+import { CallIdentity } from './CallIdentity';
 
 interface IncomingCallScreenProps {
   call: Call;
@@ -61,7 +62,7 @@ export function IncomingCallScreen({ call, onAccept }: IncomingCallScreenProps):
       <CallIdentity contacts={callers}>
         {otherInvitees.length > 0 && (
           <Text color="textSecondary" align="center">
-            With {joinNames(otherInvitees)}
+            With {describeGroup(otherInvitees)}
           </Text>
         )}
       </CallIdentity>

@@ -15,7 +15,7 @@ const SECTIONS = [
   },
   {
     heading: 'It stays on this phone',
-    text: 'No audio is stored or sent. You can reset a voice in the contact’s details, and signing out deletes them all.',
+    text: 'No audio is stored. You can reset a voice in the contact’s details, and signing out deletes them all.',
   },
 ];
 

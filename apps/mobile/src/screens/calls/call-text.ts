@@ -1,5 +1,8 @@
-import { MAX_CALL_PARTICIPANT_COUNT, type CallType } from '@alcove/protocol';
-import { formatDuration } from '../../components/formatting/quantities';
+import { MAX_CALL_PARTICIPANT_COUNT, MINUTE_MS, type CallType } from '@alcove/protocol';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { partition } from 'es-toolkit/array';
+import { isolateText } from '../../components/formatting/names';
+import { formatCount, formatDuration } from '../../components/formatting/quantities';
 import type { CallEndReason, CallRecord } from '../../database/schema/calls';
 import {
   getCallStatus,
@@ -7,6 +10,7 @@ import {
   isPeerActive,
   type Call,
 } from '../../features/calls/machine/call';
+import type { Contact } from '../../features/contacts/contact-queries';
 
 export const CALL_TYPE_LABELS: Record<CallType, string> = {
   voice: 'Voice call',
@@ -41,9 +45,28 @@ export function describeCallRecord({ type, endReason, durationMs }: CallRecord):
   if (endReason === 'missed') return `Missed ${type} call`;
   if (endReason === 'full') return `Missed ${type} call · It was full`;
 
-  const duration = durationMs === null ? null : formatDuration(durationMs);
+  const duration = durationMs === null ? null : describeDuration(durationMs);
   if (endReason === 'hungUp') return `${label} · ${duration ?? 'Cancelled'}`;
   return [label, duration, END_REASON_TEXTS[endReason].title].filter(Boolean).join(' · ');
+}
+
+/** In words, because `4:38` beside a time of day would read as another one. */
+function describeDuration(durationMs: number): string {
+  return formatDistanceStrict(0, durationMs, {
+    unit: durationMs < MINUTE_MS ? 'second' : 'minute',
+  });
+}
+
+/** Names the saved contacts and counts the rest. */
+export function describeGroup(members: Contact[]): string {
+  const [savedMembers, otherMembers] = partition(members, ({ isSaved }) => isSaved);
+  const names = savedMembers
+    .map(({ displayName }) => isolateText(displayName))
+    .sort()
+    .join(', ');
+  if (otherMembers.length === 0) return names;
+  const otherCount = formatCount(otherMembers.length, 'other');
+  return names === '' ? otherCount : `${names} and ${otherCount}`;
 }
 
 export function describeCallStatus(call: Call, time: number): string {
