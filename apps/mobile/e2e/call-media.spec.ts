@@ -1,0 +1,50 @@
+import { connectCall, toggleControl } from './support/call-flows';
+import { expect, test } from './support/fixtures';
+import { addContact, pressButton } from './support/flows';
+import { installMediaProbes } from './support/media-probes';
+
+test('a video call carries audio and video both ways, and Mute silences it', async ({ signUp }) => {
+  const [caller, callee] = await Promise.all([signUp('Caller'), signUp('Callee')]);
+  await addContact(caller, callee);
+  const callerProbes = await installMediaProbes(caller.page);
+  const calleeProbes = await installMediaProbes(callee.page);
+  await callerProbes.playTone(400);
+  await calleeProbes.playTone(1000);
+
+  await connectCall(caller, callee, 'Video call');
+
+  await expect.poll(() => calleeProbes.getReceivedMedia()).toMatchObject({ frequenciesHz: [400] });
+  await expect.poll(() => callerProbes.getReceivedMedia()).toMatchObject({ frequenciesHz: [1000] });
+  for (const probes of [callerProbes, calleeProbes]) {
+    await expect
+      .poll(async () => (await probes.getReceivedMedia()).videoFrameCount)
+      .toBeGreaterThan(5);
+  }
+  await expect(callee.page.getByTestId('remote-video')).not.toHaveJSProperty('videoWidth', 0);
+
+  await toggleControl(caller, 'Mute');
+  await expect.poll(() => calleeProbes.getReceivedMedia()).toMatchObject({ frequenciesHz: [] });
+  await expect(callee.page.getByText('Muted')).toBeVisible();
+});
+
+// This is also the only test that fails if frames bypass the encryption transforms.
+test('with a wrong media key nothing is heard or decoded, and the call ends', async ({
+  signUp,
+}) => {
+  const [caller, callee] = await Promise.all([signUp('Caller'), signUp('Callee')]);
+  await addContact(caller, callee);
+  await (await installMediaProbes(caller.page)).playTone(400);
+  const calleeProbes = await installMediaProbes(callee.page);
+  await calleeProbes.corruptReceiveKey();
+
+  await pressButton(caller, 'Video call');
+  await pressButton(callee, 'Accept');
+
+  for (const { page } of [caller, callee]) {
+    await expect(page.getByRole('heading', { name: 'Couldn’t be secured' })).toBeVisible();
+  }
+  expect(await calleeProbes.getReceivedMedia()).toMatchObject({
+    firstAudioTime: null,
+    videoFrameCount: 0,
+  });
+});

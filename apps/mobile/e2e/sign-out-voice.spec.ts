@@ -1,0 +1,49 @@
+import { fileURLToPath } from 'node:url';
+import { connectCall } from './support/call-flows';
+import { openContactDetails } from './support/contact-flows';
+import { expect, test } from './support/fixtures';
+import { addContact, completeSignUp, connectUsers, openTab, pressButton } from './support/flows';
+import { installMediaProbes } from './support/media-probes';
+
+const CLIP_PATH = fileURLToPath(new URL('fixtures/speech.wav', import.meta.url));
+/** The clip plays in real time: about 26 s to learn, then 10 s for the first result. */
+const MATCH_TIMEOUT_MS = 90_000;
+
+test('sign-out erases a learned voice, and the next call starts learning', async ({
+  signUp,
+  server,
+}) => {
+  test.slow();
+  const [listener, speaker] = await Promise.all([signUp('Listener'), signUp('Speaker')]);
+  for (const { page } of [listener, speaker]) {
+    await (await installMediaProbes(page)).playClip(CLIP_PATH);
+  }
+  await connectUsers(listener, speaker);
+  await connectCall(listener, speaker);
+  await expect(listener.page.getByText('Voice check: match')).toBeVisible({
+    timeout: MATCH_TIMEOUT_MS,
+  });
+  await pressButton(listener, 'End call');
+  await openContactDetails(listener, speaker);
+  await expect(listener.page.getByText('Learned, and kept on this phone only')).toBeVisible();
+
+  await test.step('Contact details can also reset a profile', async () => {
+    await openContactDetails(speaker, listener);
+    await pressButton(speaker, 'Reset');
+    await pressButton(speaker, 'Reset profile');
+    await expect(speaker.page.getByText('Not learned yet')).toBeVisible();
+  });
+
+  await openTab(listener, 'Settings');
+  await pressButton(listener, 'Sign out');
+  await pressButton(listener, 'Sign out and erase');
+  await expect(
+    listener.page.getByRole('heading', { name: 'Erased from this phone' }),
+  ).toBeVisible();
+  await pressButton(listener, 'Done');
+
+  await completeSignUp(listener, server);
+  await addContact(listener, speaker);
+  await connectCall(listener, speaker);
+  await expect(listener.page.getByText('Voice check: learning')).toBeVisible();
+});
