@@ -87,6 +87,8 @@ CREATE TABLE `outbox_payloads` (
 	`transport` text NOT NULL,
 	`fallback` text,
 	`fallback_at` integer,
+	`follows_transport_mode` integer DEFAULT false NOT NULL,
+	`send_at` integer DEFAULT 0 NOT NULL,
 	`expires_at` integer NOT NULL,
 	`is_verification_step` integer NOT NULL,
 	`plaintext` blob NOT NULL,
@@ -95,6 +97,7 @@ CREATE TABLE `outbox_payloads` (
 --> statement-breakpoint
 CREATE INDEX `outbox_payloads_message` ON `outbox_payloads` (`message_sequence`);--> statement-breakpoint
 CREATE INDEX `outbox_payloads_fallback` ON `outbox_payloads` (`fallback_at`);--> statement-breakpoint
+CREATE INDEX `outbox_payloads_send_time` ON `outbox_payloads` (`send_at`);--> statement-breakpoint
 CREATE INDEX `outbox_payloads_expiry` ON `outbox_payloads` (`expires_at`);--> statement-breakpoint
 CREATE TABLE `outbox_recipients` (
 	`id` integer PRIMARY KEY NOT NULL,
@@ -173,6 +176,7 @@ CREATE TABLE `conversations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`contact_id` text,
 	`member_ids` text NOT NULL,
+	`former_member_ids` text DEFAULT '[]' NOT NULL,
 	`draft` text DEFAULT '' NOT NULL,
 	`has_left` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`contact_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
@@ -241,6 +245,7 @@ CREATE TABLE `prekeys` (
 CREATE TABLE `session_resets` (
 	`device_id` text PRIMARY KEY NOT NULL,
 	`reset_at` integer NOT NULL,
+	`failed_session_id` text,
 	FOREIGN KEY (`device_id`) REFERENCES `devices`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
