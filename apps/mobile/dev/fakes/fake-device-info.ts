@@ -2,6 +2,7 @@ import type { DeviceInfo, OperatingSystem } from '../../src/platform/device-info
 
 export class FakeDeviceInfo implements DeviceInfo {
   defaultCountry = 'US';
+  is24HourClock = true;
 
   constructor(readonly operatingSystem: OperatingSystem) {}
 
@@ -11,5 +12,9 @@ export class FakeDeviceInfo implements DeviceInfo {
 
   getDefaultCountry(): string {
     return this.defaultCountry;
+  }
+
+  uses24HourClock(): boolean {
+    return this.is24HourClock;
   }
 }

@@ -16,7 +16,7 @@ import GeolocationService from 'react-native-geolocation-service';
 import * as ImagePicker from 'react-native-image-picker';
 import InCallManager from 'react-native-incall-manager';
 import * as Keychain from 'react-native-keychain';
-import { getCountry } from 'react-native-localize';
+import { getCountry, uses24HourClock } from 'react-native-localize';
 import * as Maps from 'react-native-maps';
 import NfcManager from 'react-native-nfc-manager';
 import { createSound } from 'react-native-nitro-sound';
@@ -64,7 +64,12 @@ export function createNativeAdapters(
   serverUrl = parseServerUrl(Config.ALCOVE_SERVER_URL),
 ): PlatformAdapters {
   const appState = createAppState(AppState);
-  const deviceInfo = createDeviceInfo({ platform: Platform, getModel, getCountry });
+  const deviceInfo = createDeviceInfo({
+    platform: Platform,
+    getModel,
+    getCountry,
+    uses24HourClock,
+  });
   const { operatingSystem } = deviceInfo;
   const fileSystem = createFileSystem(ReactNativeFs);
   const permissions = createPermissions(RNPermissions, Platform);

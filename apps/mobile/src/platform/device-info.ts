@@ -6,4 +6,5 @@ export interface DeviceInfo {
   getDeviceName: () => string;
   /** The upper-case region code of the phone's settings, such as "IT". */
   getDefaultCountry: () => string;
+  uses24HourClock: () => boolean;
 }
