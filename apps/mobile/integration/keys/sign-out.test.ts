@@ -236,6 +236,17 @@ describe('a wipe with a failing step', () => {
     expect(client.requireState('wiped').remainingLocations).toEqual(['keystoreEntry']);
   });
 
+  it.each(['Snapshots', 'com.apple.dyld'])('does not report the iOS cache %s', async (name) => {
+    const client = await createFilledOfflineClient();
+    const { faults, fileSystem } = client.adapters;
+    await fileSystem.createDirectory(`${fileSystem.directories.caches}/${name}`);
+    faults.failOperations(new RegExp(`unlink ${name}`));
+
+    await client.lifecycle.signOut();
+
+    expect(client.requireState('wiped').remainingLocations).toEqual([]);
+  });
+
   it('reports a location that it cannot check', async () => {
     const client = await createFilledOfflineClient();
     client.adapters.faults.failOperations(/^keychain\.has/);

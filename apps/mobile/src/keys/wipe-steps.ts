@@ -7,6 +7,9 @@ import type { PlatformAdapters } from '../platform/platform-adapters';
 import { isRevocationKey } from './revocation-queue';
 import { getStoragePaths } from './storage-paths';
 
+/** iOS creates these in an app's directories, and may refuse to delete them or create them again. */
+const IOS_SYSTEM_ENTRY_NAME = /^(Snapshots$|com\.apple\.)/;
+
 export type WipeLocation =
   | 'installationSecret'
   | 'keystoreEntry'
@@ -97,7 +100,10 @@ function createSystemDirectoryStep(fileSystem: FileSystem, directory: string): W
   return {
     location: 'files',
     eraseData: () => emptyDirectory(fileSystem, directory),
-    hasData: async () => (await fileSystem.listDirectory(directory)).length > 0,
+    async hasData() {
+      const names = await fileSystem.listDirectory(directory);
+      return names.some((name) => !IOS_SYSTEM_ENTRY_NAME.test(name));
+    },
   };
 }
 
