@@ -7,6 +7,7 @@ import type { DownloadFileOptionsT, UploadFileOptionsT } from '@dr.pogodin/react
 import type {
   FileTransferLibrary,
   TransferJob,
+  TransferResult,
 } from '../../../src/native/attachments/file-transfer';
 import type { OperatingSystem } from '../../../src/platform/device-info';
 import type { FaultInjector } from '../fault-injector';
@@ -23,7 +24,7 @@ export class FakeTransferLibrary implements FileTransferLibrary {
     private readonly faults: FaultInjector,
   ) {}
 
-  /** On iOS a failed upload resolves. */
+  /** Rejects for a status of 400 or above. On iOS an upload with no response resolves. */
   uploadFiles({ toUrl, method, headers, files, progress }: UploadFileOptionsT): TransferJob {
     const path = files[0]?.filepath ?? '';
     const request = http.request(toUrl, { method, headers });
@@ -42,8 +43,8 @@ export class FakeTransferLibrary implements FileTransferLibrary {
       const response = await waitForResponse(request);
       return { statusCode: response.statusCode, body: await text(response) };
     };
-    const promise = sendFile();
-    return { jobId, promise: this.operatingSystem === 'ios' ? promise.catch(() => ({})) : promise };
+    const upload = this.operatingSystem === 'ios' ? sendFile().catch(() => ({})) : sendFile();
+    return { jobId, promise: upload.then(rejectErrorStatus) };
   }
 
   /** Resolves for any status. On iOS an interrupted download calls `resumable` and never settles. */
@@ -105,6 +106,12 @@ export class FakeTransferLibrary implements FileTransferLibrary {
       await this.faults.runOperation(operationName, () => undefined);
     }
   }
+}
+
+function rejectErrorStatus(result: TransferResult): TransferResult {
+  const { statusCode = 0 } = result;
+  if (statusCode >= 400) throw Object.assign(new Error(http.STATUS_CODES[statusCode]), { result });
+  return result;
 }
 
 async function waitForResponse(request: ClientRequest): Promise<IncomingMessage> {

@@ -6,10 +6,15 @@ const PROGRESS_INTERVAL_MS = 100;
 const SOCKET_TIMEOUT_MS = 30_000;
 const CONTENT_TYPE = 'application/octet-stream';
 
+export interface TransferResult {
+  /** On iOS a failed upload resolves without `statusCode`, although the library's type has one. */
+  statusCode?: number;
+  body?: string | null;
+}
+
 export interface TransferJob {
   jobId: number;
-  /** On iOS a failed upload resolves without `statusCode`, although the library's type has one. */
-  promise: Promise<{ statusCode?: number; body?: string | null }>;
+  promise: Promise<TransferResult>;
 }
 
 /** The part of @dr.pogodin/react-native-fs that the adapter uses. */
@@ -34,7 +39,8 @@ export function createFileTransfer(library: FileTransferLibrary): FileTransfer {
         files: [{ name: 'blob', filename: 'blob', filepath: path, filetype: CONTENT_TYPE }],
         progress: ({ totalBytesSent }) => onProgress(totalBytesSent),
       });
-      return waitForResponse(job, signal, () => library.stopUpload(job.jobId));
+      const promise = job.promise.catch(unwrapErrorResponse);
+      return waitForResponse({ ...job, promise }, signal, () => library.stopUpload(job.jobId));
     },
 
     downloadFile: ({ url, headers, path, signal, onProgress }) =>
@@ -55,6 +61,12 @@ export function createFileTransfer(library: FileTransferLibrary): FileTransfer {
         waitForResponse(job, signal, () => library.stopDownload(job.jobId)).then(resolve, reject);
       }),
   };
+}
+
+/** `uploadFiles` rejects for a status of 400 or above, with the response in `error.result`. */
+function unwrapErrorResponse(error: unknown): TransferResult {
+  if (error instanceof Error && 'result' in error) return error.result as TransferResult;
+  throw error;
 }
 
 async function waitForResponse(
