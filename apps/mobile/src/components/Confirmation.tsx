@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCallScreenOpen } from '../store/call-layer-context';
 import { createStylesHook, opacities, spacing, TRANSITION_DURATION_MS } from '../theme';
 import { Button } from './Button';
 import { FieldMessage } from './FieldMessage';
@@ -45,6 +46,7 @@ export function Confirmation({
 }: ConfirmationProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCallScreenOpen = useIsCallScreenOpen();
   const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : TRANSITION_DURATION_MS;
   const confirmProps = { label: confirmLabel, onPress: onConfirm, isLoading: isPending };
   const cancelProps = { label: cancelLabel, onPress: onCancel, isDisabled: isPending };
@@ -57,7 +59,8 @@ export function Confirmation({
 
   return (
     <ReactNativeModal
-      isVisible={isVisible}
+      // A native modal would cover the call screen, and iOS presents only one modal at a time.
+      isVisible={isVisible && !isCallScreenOpen}
       aria-label={title}
       statusBarTranslucent
       animationInTiming={durationMs}
@@ -72,6 +75,7 @@ export function Confirmation({
       <SheetHandle />
       <ScrollView
         alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
         style={styles.panel}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >

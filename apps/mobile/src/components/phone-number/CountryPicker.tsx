@@ -1,6 +1,7 @@
 import type { CountryCode } from 'libphonenumber-js';
 import { useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
+import { useIsCallScreenOpen } from '../../store/call-layer-context';
 import { EmptyState } from '../EmptyState';
 import { normalizeSearchText } from '../formatting/search';
 import { Header } from '../Header';
@@ -17,6 +18,7 @@ interface CountryPickerProps {
 }
 
 export function CountryPicker({ onSelect, onClose }: CountryPickerProps): ReactElement {
+  const isCallScreenOpen = useIsCallScreenOpen();
   const [countries] = useState(listCountries);
   const [query, setQuery] = useState('');
   const searchText = normalizeSearchText(query);
@@ -24,6 +26,7 @@ export function CountryPicker({ onSelect, onClose }: CountryPickerProps): ReactE
 
   return (
     <Modal
+      visible={!isCallScreenOpen}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
