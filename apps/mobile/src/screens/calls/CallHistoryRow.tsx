@@ -5,6 +5,7 @@ import { NameWithBadge } from '../../components/NameWithBadge';
 import { ListRow } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { isMissedCall, type CallHistoryEntry } from '../../features/calls/call-records';
+import { useHourCycle } from '../../store/hour-cycle-context';
 import { createStylesHook, sizes, spacing } from '../../theme';
 import { ConversationAvatar } from '../chats/ConversationAvatar';
 import { describeCallRecord } from './call-text';
@@ -19,6 +20,7 @@ interface CallHistoryRowProps {
 
 export function CallHistoryRow({ entry, now, onPress }: CallHistoryRowProps): ReactElement {
   const styles = useStyles();
+  const hourCycle = useHourCycle();
   const { record, startedAt, conversation } = entry;
   return (
     // The button is beside the row, because a screen reader cannot reach one inside it.
@@ -34,7 +36,7 @@ export function CallHistoryRow({ entry, now, onPress }: CallHistoryRowProps): Re
               color={isMissedCall(record) ? 'danger' : 'textSecondary'}
               style={styles.description}
             >
-              {describeCallRecord(record)} · {formatTimestamp(startedAt, now)}
+              {describeCallRecord(record)} · {formatTimestamp(startedAt, now, hourCycle)}
             </Text>
           </View>
         }
