@@ -24,6 +24,11 @@ export const conversations = sqliteTable(
     contactId: text('contact_id').references(() => accounts.id, { onDelete: 'cascade' }),
     /** Sorted, with the own account. */
     memberIds: text('member_ids', { mode: 'json' }).$type<string[]>().notNull(),
+    /** The other members who have left the group. They stay in `memberIds`, which defines its id. */
+    formerMemberIds: text('former_member_ids', { mode: 'json' })
+      .$type<string[]>()
+      .notNull()
+      .default([]),
     draft: text('draft').notNull().default(''),
     hasLeft: integer('has_left', { mode: 'boolean' }).notNull().default(false),
   },

@@ -6,10 +6,9 @@ import type { OutgoingShare } from './share-queries';
 type ShareAction = 'expire' | 'stop' | 'update' | 'wait';
 
 export function selectShareAction(share: OutgoingShare, time: number): ShareAction {
-  const { conversation, message } = share;
+  const { conversation, message, recipientIds } = share;
   if (time >= share.expiresAt) return 'expire';
-  const isEveryoneBlocked = conversation.members.every(({ isBlocked }) => isBlocked);
-  if (!message || conversation.hasLeft || isEveryoneBlocked) return 'stop';
+  if (!message || conversation.hasLeft || recipientIds.length === 0) return 'stop';
   // An update would overtake a queued start message, and the recipient would drop it.
   if (UNSENT_STATUSES.includes(message.status)) return 'wait';
   return time >= share.nextUpdateAt ? 'update' : 'wait';

@@ -56,10 +56,9 @@ export function createShareWriter(dependencies: ShareWriterDependencies): ShareW
   }
 
   // The user's other devices show a copy of the start message, and follow it over the internet.
-  function getRecipients({ conversation }: OutgoingShare, { transport }: Route): Recipients {
-    const members = conversation.members.filter(({ isBlocked }) => !isBlocked);
-    const accounts = transport === 'internet' ? [...members, localDevice] : members;
-    return { accountIds: accounts.map(({ accountId }) => accountId) };
+  function getRecipients({ recipientIds }: OutgoingShare, { transport }: Route): Recipients {
+    const ownIds = transport === 'internet' ? [localDevice.accountId] : [];
+    return { accountIds: [...recipientIds, ...ownIds] };
   }
 
   return {

@@ -1,4 +1,5 @@
 import { count, desc, eq, inArray, max, sql, type SQL } from 'drizzle-orm';
+import { without } from 'es-toolkit/array';
 import type { Reader } from '../../database/database';
 import { defineStatement } from '../../database/prepared-statement';
 import {
@@ -57,8 +58,26 @@ export async function readConversationRow(
 ): Promise<ConversationRow> {
   const row = await findConversationRow(reader, id);
   return (
-    row ?? { id, contactId: id, memberIds: [ownAccountId, id].sort(), draft: '', hasLeft: false }
+    row ?? {
+      id,
+      contactId: id,
+      memberIds: [ownAccountId, id].sort(),
+      formerMemberIds: [],
+      draft: '',
+      hasLeft: false,
+    }
   );
+}
+
+/** The other members, without those who left and those whom the user blocked. */
+export async function listRecipientIds(
+  reader: Reader,
+  ownAccountId: string,
+  id: string,
+): Promise<string[]> {
+  const { memberIds, formerMemberIds } = await readConversationRow(reader, ownAccountId, id);
+  const members = await readContacts(reader, without(memberIds, ownAccountId, ...formerMemberIds));
+  return members.filter(({ isBlocked }) => !isBlocked).map(({ accountId }) => accountId);
 }
 
 export async function readConversation(

@@ -1,5 +1,6 @@
 import { deriveGroupId, generateRandomId, type CryptoPrimitives } from '@alcove/crypto';
 import { eq } from 'drizzle-orm';
+import { union, without } from 'es-toolkit/array';
 import type { Database, LiveQuery, Transaction } from '../../database/database';
 import {
   conversations,
@@ -17,6 +18,7 @@ import type { Clock } from '../../platform/clock';
 import {
   findConversationRow,
   listConversations,
+  listRecipientIds,
   readConversation,
   readConversationRow,
   type Conversation,
@@ -24,8 +26,8 @@ import {
 } from './conversation-queries';
 import { selectTrustNotice } from './trust-notice';
 
-export interface StoredConversation extends ConversationRow {
-  /** `memberIds` without the own account. */
+interface StoredConversation extends ConversationRow {
+  /** The other person, or the members of a group who have not left and are not blocked. */
   recipientIds: string[];
 }
 
@@ -59,7 +61,7 @@ export interface ConversationService {
     transaction: Transaction,
     memberIds: string[],
     senderId: string,
-  ) => Promise<StoredConversation | undefined>;
+  ) => Promise<ConversationRow | undefined>;
   /** Returns the line's `sequence`. */
   addLocalMessage: (transaction: Transaction, message: LocalMessage) => Promise<number>;
   /** Adds a line to the direct conversation with `accountId`, if there is one. */
@@ -88,21 +90,17 @@ export function createConversationService(dependencies: Dependencies): Conversat
   async function storeConversation(
     transaction: Transaction,
     memberIds: string[],
-  ): Promise<StoredConversation> {
-    const recipientIds = memberIds.filter((memberId) => memberId !== ownAccountId);
-    const contactId = recipientIds.length === 1 ? recipientIds[0] : undefined;
+  ): Promise<ConversationRow> {
+    const otherIds = without(memberIds, ownAccountId);
+    const contactId = otherIds.length === 1 ? otherIds[0] : undefined;
     const id = contactId ?? deriveGroupId(crypto, memberIds);
     const storedRow = await findConversationRow(transaction, id);
     // A stored group can name a person who has since been removed from the contacts.
-    if (!storedRow?.contactId) await devices.trackAccounts(transaction, recipientIds);
-    const row =
+    if (!storedRow?.contactId) await devices.trackAccounts(transaction, otherIds);
+    return (
       storedRow ??
-      (await transaction
-        .insert(conversations)
-        .values({ id, contactId, memberIds })
-        .returning()
-        .get());
-    return { ...row, recipientIds };
+      transaction.insert(conversations).values({ id, contactId, memberIds }).returning().get()
+    );
   }
 
   async function ensureConversation(
@@ -110,16 +108,25 @@ export function createConversationService(dependencies: Dependencies): Conversat
     id: string,
   ): Promise<StoredConversation> {
     const { memberIds } = await readConversationRow(transaction, ownAccountId, id);
-    return storeConversation(transaction, memberIds);
+    const row = await storeConversation(transaction, memberIds);
+    const recipientIds = row.contactId
+      ? [row.contactId]
+      : await listRecipientIds(transaction, ownAccountId, id);
+    return { ...row, recipientIds };
   }
 
   async function resolveConversation(
     transaction: Transaction,
     memberIds: string[],
     senderId: string,
-  ): Promise<StoredConversation | undefined> {
+  ): Promise<ConversationRow | undefined> {
     if (!memberIds.includes(ownAccountId) || !memberIds.includes(senderId)) return undefined;
     const conversation = await storeConversation(transaction, memberIds);
+    // Leaving applies to one device, so a former member can rejoin by writing from another.
+    if (conversation.formerMemberIds.includes(senderId)) {
+      const formerMemberIds = without(conversation.formerMemberIds, senderId);
+      await updateConversation(transaction, conversation.id, { formerMemberIds });
+    }
     return conversation.hasLeft ? undefined : conversation;
   }
 
@@ -187,6 +194,8 @@ export function createConversationService(dependencies: Dependencies): Conversat
     async handleGroupLeave(transaction, { memberIds }, { sender }) {
       const conversation = await resolveConversation(transaction, memberIds, sender.accountId);
       if (!conversation || conversation.contactId) return;
+      const formerMemberIds = union(conversation.formerMemberIds, [sender.accountId]);
+      await updateConversation(transaction, conversation.id, { formerMemberIds });
       await addLocalMessage(transaction, {
         conversationId: conversation.id,
         senderId: sender.accountId,
