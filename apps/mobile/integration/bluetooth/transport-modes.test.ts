@@ -6,6 +6,7 @@ import {
   addMutualContacts,
   createContactPair,
   deliverText,
+  getContact,
   listMessages,
   listTexts,
   sendText,
@@ -21,6 +22,37 @@ import {
 } from './nearby';
 
 const harness = setUpHarness();
+
+describe('a message that was queued offline before Bluetooth only was chosen', () => {
+  async function queueBeforeModeChange() {
+    const [sender, recipient] = await createContactPair(harness);
+    await sender.goOffline();
+    await sendText(sender, recipient, 'hello');
+    await setTransportMode(sender, 'bluetoothOnly');
+    return { sender, recipient };
+  }
+
+  it('goes over Bluetooth, ahead of later messages', async () => {
+    const { sender, recipient } = await queueBeforeModeChange();
+    await linkClients(sender, recipient);
+
+    await deliverText(sender, recipient, 'later');
+
+    expect(await listTexts(recipient, sender.accountId)).toEqual(['hello', 'later']);
+  });
+
+  it('asks before it uses the internet, and then takes the profile with it', async () => {
+    const { sender, recipient } = await queueBeforeModeChange();
+    await sender.goOnline();
+    await harness.advanceTime(BLUETOOTH_DELIVERY_TIMEOUT_MS);
+    const { sequence } = await waitForStatus(sender, recipient.accountId, 'awaitingChoice');
+
+    await sender.services.messaging.sendOverInternet(sequence);
+
+    await waitForText(recipient, sender.accountId, 'hello');
+    expect((await getContact(recipient, sender)).displayName).toBe('Test user');
+  });
+});
 
 describe('Bluetooth only, after the timeout', () => {
   async function sendUntilPrompt() {

@@ -178,6 +178,18 @@ describe('a removed contact', () => {
     }
   });
 
+  it('leaves no payload that was queued for them', async () => {
+    const owner = await createRegisteredClient();
+    await owner.services.profile.saveProfile({ displayName: 'Owner' });
+    await owner.services.contacts.addContactByNumber(contact.phoneE164);
+    await owner.goOffline();
+    await owner.services.messaging.sendText(contact.accountId, 'hello');
+
+    await owner.services.contacts.removeContact(contact.accountId);
+
+    expect(await owner.executeSql('SELECT id FROM outbox_payloads')).toEqual([]);
+  });
+
   it('stays blocked', async () => {
     await user.services.contacts.setBlocked(contact.accountId, true);
 

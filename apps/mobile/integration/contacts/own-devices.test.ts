@@ -52,6 +52,20 @@ describe('a second device', () => {
       .toMatchObject({ newDeviceTitle: 'A new device signed in with your number' });
   });
 
+  it('loses its queued payloads with its confirmation, even if the relay goes on listing it', async () => {
+    const firstDevice = await createFirstDevice();
+    const newDevice = await createRegisteredClient({ phoneE164: firstDevice.phoneE164 });
+    newDevice.killApp();
+    await firstDevice.services.profile.saveProfile({ displayName: 'Owner' });
+    await confirmDevice(firstDevice, newDevice);
+    const entrySql = 'SELECT device_id FROM outbox_entries';
+    expect(await firstDevice.executeSql(entrySql)).toEqual([[newDevice.deviceId]]);
+
+    await markVerified(firstDevice, firstDevice);
+
+    expect(await firstDevice.executeSql(entrySql)).toEqual([]);
+  });
+
   it('is unconfirmed if the relay lists it again after its removal', async () => {
     const firstDevice = await createFirstDevice();
     const newDevice = await createRegisteredClient({ phoneE164: firstDevice.phoneE164 });

@@ -4,6 +4,16 @@ import { deliverText, getContact } from '../harness/chat';
 
 const harness = setUpHarness();
 
+it("removes line breaks and directional overrides from a contact's device name", async () => {
+  const [owner, contact] = await harness.createContactPair();
+  owner.adapters.deviceInfo.getDeviceName = () => 'Work\n\nphone\u202e';
+
+  await deliverText(owner, contact, 'hello');
+
+  const { devices } = await contact.services.contacts.watchKeys(owner.accountId).getValue();
+  expect(devices.map(({ name }) => name)).toEqual(['Work phone']);
+});
+
 describe('a changed profile', () => {
   it('does not reach a contact whom the user has not written to', async () => {
     const [owner, contact] = await harness.createContactPair();

@@ -1,4 +1,4 @@
-import { DAY_MS, MAX_RESEND_COUNT } from '@alcove/protocol';
+import { DAY_MS, MAX_RESEND_COUNT, SESSION_RECOVERY_INTERVAL_MS } from '@alcove/protocol';
 import { describe, expect, it } from 'vitest';
 import { findDevice } from '../../src/devices/device-lists';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
@@ -82,6 +82,43 @@ describe('sessions', () => {
     }
 
     expect(nonces.size).toBe(1 + MAX_RESEND_COUNT);
+  });
+});
+
+describe("two phones that both fail the other's handshake", () => {
+  const LATER_TEXT_COUNT = 30;
+
+  function countDecryptionFailures(client: TestClient) {
+    return client.readLog().match(/envelope\.undecryptable/g)?.length ?? 0;
+  }
+
+  async function sendUndecryptableText() {
+    const [sender, recipient] = await createContactPair(harness);
+    for (const client of [sender, recipient]) {
+      await client.executeSql("DELETE FROM prekeys WHERE kind = 'oneTime'");
+    }
+    await sendText(sender, recipient, 'hello');
+    // The profile, the text, the sender's session reset, and its 3 resend requests.
+    await waitUntil(() => countDecryptionFailures(recipient) >= 6);
+    return { sender, recipient };
+  }
+
+  it('do not answer resend requests with resend requests in a loop', async () => {
+    const { sender, recipient } = await sendUndecryptableText();
+
+    for (let index = 0; index < LATER_TEXT_COUNT; index++) await sendText(sender, recipient, 'x');
+    await waitUntil(() => countDecryptionFailures(recipient) >= LATER_TEXT_COUNT);
+
+    expect(countDecryptionFailures(sender)).toBe(3);
+  });
+
+  it('recover after the recovery interval', async () => {
+    const { sender, recipient } = await sendUndecryptableText();
+    await harness.getServer().executeSql('DELETE FROM one_time_prekeys');
+
+    await harness.advanceTime(SESSION_RECOVERY_INTERVAL_MS);
+
+    await expect.poll(() => listTexts(recipient, sender.accountId)).toEqual(['hello']);
   });
 });
 

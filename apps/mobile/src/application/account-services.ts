@@ -38,6 +38,7 @@ export function createAccountServices(dependencies: Dependencies): AccountServic
     diagnostics,
     getTransportMode: () => settings.store.getState().transportMode,
     localDevice: { accountId: account.accountId, identity },
+    onSettingsChange: settings.store.subscribe,
     phoneE164: account.phoneE164,
     sessionToken: account.sessionToken,
     settings,

@@ -20,6 +20,7 @@ export interface AccountContext extends PlatformAdapters {
   diagnostics: Diagnostics;
   getTransportMode: () => TransportMode;
   localDevice: LocalDevice;
+  onSettingsChange: SettingsService['store']['subscribe'];
   phoneE164: string;
   sessionToken: string;
   settings: SettingsService;

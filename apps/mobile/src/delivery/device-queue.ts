@@ -1,4 +1,4 @@
-import { and, asc, eq, gt, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Reader } from '../database/database';
 import { defineStatement } from '../database/prepared-statement';
 import {
@@ -37,6 +37,7 @@ const selectFirstEntry = defineStatement((reader) =>
         eq(outboxEntries.deviceId, sql.placeholder('deviceId')),
         IS_UNSENT,
         eq(outboxPayloads.transport, sql.placeholder('transport')),
+        lte(outboxPayloads.sendAt, sql.placeholder('time')),
         gt(outboxPayloads.expiresAt, sql.placeholder('time')),
         sql`(${outboxPayloads.isVerificationStep} or not ${sql.placeholder('isHeldByKeyChange')})`,
       ),

@@ -2,7 +2,7 @@ import type { EnvelopeType } from '@alcove/protocol';
 import { asc, eq } from 'drizzle-orm';
 import type { Transaction } from '../database/database';
 import { outboxEntries, outboxPayloads, outboxRecipients } from '../database/schema/delivery';
-import { readTrust, type AccountTrust } from '../devices/trust';
+import { readTrustByAccount, type AccountTrust } from '../devices/trust';
 import { deriveDeviceId } from '@alcove/crypto';
 import type { LocalDevice } from '../devices/local-device';
 import type { ReportProgress } from './delivery-progress';
@@ -64,18 +64,19 @@ export function createFanOut(localDevice: LocalDevice, reportProgress: ReportPro
   return {
     async addRecipients(transaction, payload, to) {
       if ('deviceId' in to) return addEntry(transaction, payload, to.deviceId);
-      for (const accountId of to.accountIds) {
+      // This leaves out a group member whom the user has removed, and with them their devices.
+      for (const [accountId, trust] of await readTrustByAccount(transaction, to.accountIds)) {
         await transaction.insert(outboxRecipients).values({ payloadId: payload.id, accountId });
-        const trust = await readTrust(transaction, accountId);
         await addAccountEntries(transaction, payload, accountId, trust);
       }
       await failIfUnused(transaction, payload.id);
     },
 
     async updateAccount(transaction, accountId, trust) {
-      const retiredEntries = await transaction
+      const targetDeviceIds = listTargetDeviceIds(accountId, trust);
+      const deletedEntries = await transaction
         .delete(outboxEntries)
-        .where(matchAccountEntries(transaction, accountId, 'retired'))
+        .where(matchAccountEntries(transaction, accountId, targetDeviceIds))
         .returning({ id: outboxEntries.payloadId });
       const unsentPayloads = await transaction
         .select({ id: outboxPayloads.id, type: outboxPayloads.type })
@@ -86,7 +87,7 @@ export function createFanOut(localDevice: LocalDevice, reportProgress: ReportPro
       for (const payload of unsentPayloads) {
         await addAccountEntries(transaction, payload, accountId, trust);
       }
-      for (const { id } of [...retiredEntries, ...unsentPayloads])
+      for (const { id } of [...deletedEntries, ...unsentPayloads])
         await failIfUnused(transaction, id);
     },
   };

@@ -1,10 +1,10 @@
 import { BLUETOOTH_DELIVERY_TIMEOUT_MS } from '@alcove/protocol';
-import { and, eq, gt, lte, min } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, min, notExists } from 'drizzle-orm';
 import type { Reader, Transaction } from '../database/database';
-import { outboxEntries, outboxPayloads } from '../database/schema/delivery';
+import { outboxEntries, outboxPayloads, outboxRecipients } from '../database/schema/delivery';
 import type { Clock } from '../platform/clock';
 import type { ReportProgress } from './delivery-progress';
-import type { TransportMode } from './route';
+import { selectRoute, type TransportMode } from './route';
 
 export interface DeadlineContext {
   clock: Clock;
@@ -53,6 +53,44 @@ export async function moveToInternet(transaction: Transaction, payloadId: string
     .update(outboxPayloads)
     .set({ transport: 'internet', fallback: null, fallbackAt: null })
     .where(eq(outboxPayloads.id, payloadId));
+  await discardUnsentCiphertexts(transaction, payloadId);
+}
+
+/** In a Bluetooth mode, gives that mode's route to what Internet only mode queued and never sent. */
+export async function applyTransportMode(
+  transaction: Transaction,
+  { clock, getTransportMode, reportProgress }: DeadlineContext,
+): Promise<void> {
+  const route = selectRoute(getTransportMode());
+  if (route.transport === 'internet') return;
+  const openPayloadIds = transaction
+    .select({ id: outboxRecipients.payloadId })
+    .from(outboxRecipients);
+  const sentEntries = transaction
+    .select({ id: outboxEntries.id })
+    .from(outboxEntries)
+    .where(and(eq(outboxEntries.payloadId, outboxPayloads.id), eq(outboxEntries.isSent, true)));
+  const movedPayloads = await transaction
+    .update(outboxPayloads)
+    .set({ ...route, fallbackAt: computeFallbackTime(clock), followsTransportMode: false })
+    .where(
+      and(
+        inArray(outboxPayloads.id, openPayloadIds),
+        eq(outboxPayloads.followsTransportMode, true),
+        notExists(sentEntries),
+      ),
+    )
+    .returning({ payloadId: outboxPayloads.id });
+  for (const { payloadId } of movedPayloads) {
+    await discardUnsentCiphertexts(transaction, payloadId);
+    await reportProgress(transaction, { payloadId, status: 'queued', transport: 'bluetooth' });
+  }
+}
+
+async function discardUnsentCiphertexts(
+  transaction: Transaction,
+  payloadId: string,
+): Promise<void> {
   await transaction
     .update(outboxEntries)
     .set({ nonce: null, ciphertext: null })
@@ -65,7 +103,11 @@ export function computeFallbackTime(clock: Clock): number {
 
 async function findNextDeadline(reader: Reader, time: number): Promise<number | undefined> {
   const deadlines: number[] = [];
-  for (const column of [outboxPayloads.expiresAt, outboxPayloads.fallbackAt]) {
+  for (const column of [
+    outboxPayloads.expiresAt,
+    outboxPayloads.fallbackAt,
+    outboxPayloads.sendAt,
+  ]) {
     const row = await reader
       .select({ time: min(column) })
       .from(outboxPayloads)

@@ -1,15 +1,19 @@
-import { and, eq, inArray, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, notExists, notInArray, type SQL } from 'drizzle-orm';
 import type { Reader, Transaction } from '../database/database';
 import { outboxEntries, outboxPayloads, outboxRecipients } from '../database/schema/delivery';
 import { devices } from '../database/schema/devices';
 import type { DeliveryFailureReason, ReportProgress } from './delivery-progress';
 
-/** Matches the entries addressed to an account's devices, optionally only the retired ones. */
-export function matchAccountEntries(reader: Reader, accountId: string, status?: 'retired'): SQL {
+/** Matches the entries addressed to an account's devices, except those in `excludedDeviceIds`. */
+export function matchAccountEntries(
+  reader: Reader,
+  accountId: string,
+  excludedDeviceIds: string[] = [],
+): SQL {
   const deviceIds = reader
     .select({ id: devices.id })
     .from(devices)
-    .where(and(eq(devices.accountId, accountId), status && eq(devices.status, status)));
+    .where(and(eq(devices.accountId, accountId), notInArray(devices.id, excludedDeviceIds)));
   return inArray(outboxEntries.deviceId, deviceIds);
 }
 
@@ -30,19 +34,36 @@ export async function deletePayloadIfUnused(
   transaction: Transaction,
   payloadId: string,
 ): Promise<boolean> {
+  return (await deleteUnusedPayloads(transaction, eq(outboxPayloads.id, payloadId))).length > 0;
+}
+
+async function deleteUnusedPayloads(transaction: Transaction, condition?: SQL): Promise<string[]> {
   const entries = transaction
     .select({ id: outboxEntries.id })
     .from(outboxEntries)
-    .where(eq(outboxEntries.payloadId, payloadId));
+    .where(eq(outboxEntries.payloadId, outboxPayloads.id));
   const recipients = transaction
     .select({ id: outboxRecipients.id })
     .from(outboxRecipients)
-    .where(eq(outboxRecipients.payloadId, payloadId));
+    .where(eq(outboxRecipients.payloadId, outboxPayloads.id));
   const deletedRows = await transaction
     .delete(outboxPayloads)
-    .where(and(eq(outboxPayloads.id, payloadId), notExists(entries), notExists(recipients)))
+    .where(and(condition, notExists(entries), notExists(recipients)))
     .returning({ id: outboxPayloads.id });
-  return deletedRows.length > 0;
+  return deletedRows.map(({ id }) => id);
+}
+
+export async function failUnusedPayloads(
+  transaction: Transaction,
+  reportProgress: ReportProgress,
+): Promise<void> {
+  for (const payloadId of await deleteUnusedPayloads(transaction)) {
+    await reportProgress(transaction, {
+      payloadId,
+      status: 'failed',
+      failureReason: 'noActiveDevice',
+    });
+  }
 }
 
 /** Fails the payload if no device is left that could receive it. */

@@ -16,11 +16,13 @@ import type { DeviceDirectory } from '../devices/device-directory';
 import type { LocalDevice } from '../devices/local-device';
 import type { Diagnostics } from '../diagnostics/diagnostics';
 import type { Clock } from '../platform/clock';
+import type { Unsubscribe } from '../platform/unsubscribe';
 import { createBackgroundJob } from '../scheduling/background-job';
 import type { DeliveryProgress, ReportProgress } from './delivery-progress';
 import { createFanOut, type Recipients } from './fan-out';
-import { applyDeadlines, computeFallbackTime } from './outbox-deadlines';
+import { applyDeadlines, applyTransportMode, computeFallbackTime } from './outbox-deadlines';
 import { applyAck, applyDeliveryReceipt, applyResendRequest, type Ack } from './outbox-replies';
+import { failUnusedPayloads } from './outbox-rows';
 import type { Route, TransportMode } from './route';
 
 export interface OutgoingPayload {
@@ -34,6 +36,8 @@ export interface OutgoingPayload {
   messageSequence?: number;
   /** Only these are sent to a contact whose changed key the user has not accepted. */
   isVerificationStep?: boolean;
+  /** The earliest time to send it. Later payloads do not wait for it. */
+  sendAt?: number;
 }
 
 /** The durable queue of everything that this device sends. A `Sender` drains it. */
@@ -42,6 +46,8 @@ export interface Outbox {
   enqueuePayload: (transaction: Transaction, outgoing: OutgoingPayload) => Promise<string>;
   /** Withdraws a payload from every device that it has not been sent to. */
   cancelPayload: (transaction: Transaction, payloadId: string) => Promise<void>;
+  /** Call it after deleting an account, whose entries are deleted with it. */
+  failUnusedPayloads: (transaction: Transaction) => Promise<void>;
   /** Asks the user again after another Bluetooth timeout. Returns false if nothing is queued. */
   postponeFallback: (transaction: Transaction, payloadId: string) => Promise<boolean>;
   handleAck: (transaction: Transaction, ack: Ack) => Promise<void>;
@@ -67,6 +73,7 @@ interface Dependencies {
   diagnostics: Diagnostics;
   getTransportMode: () => TransportMode;
   localDevice: LocalDevice;
+  onSettingsChange: (listener: () => void) => Unsubscribe;
 }
 
 export function createOutbox(dependencies: Dependencies): Outbox {
@@ -83,6 +90,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     diagnostics,
     run: () =>
       database.runTransaction(async (transaction) => {
+        await applyTransportMode(transaction, context);
         nextDeadline = await applyDeadlines(transaction, context);
         transaction.afterCommit(reportEntriesReady);
         return nextDeadline;
@@ -105,7 +113,15 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     transaction: Transaction,
     outgoing: OutgoingPayload,
   ): Promise<string> {
-    const { to, type, route, payload, messageSequence, isVerificationStep = false } = outgoing;
+    const {
+      to,
+      type,
+      route,
+      payload,
+      messageSequence,
+      sendAt,
+      isVerificationStep = false,
+    } = outgoing;
     const id = outgoing.id ?? generateRandomId(crypto);
     const expiresAt = clock.getTime() + ENVELOPE_TTL_MS[type];
     const fallbackAt = route.fallback && computeFallbackTime(clock);
@@ -117,6 +133,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
       type,
       ...route,
       fallbackAt,
+      sendAt,
       expiresAt,
       messageSequence,
       isVerificationStep,
@@ -125,7 +142,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     await fanOut.addRecipients(transaction, { id, type }, to);
 
     transaction.afterCommit(reportEntriesReady);
-    if ((fallbackAt ?? expiresAt) < (nextDeadline ?? Infinity)) {
+    if ((sendAt ?? fallbackAt ?? expiresAt) < (nextDeadline ?? Infinity)) {
       transaction.afterCommit(deadlineJob.requestRun);
     }
     return id;
@@ -138,11 +155,13 @@ export function createOutbox(dependencies: Dependencies): Outbox {
   connection.store.subscribe(() => {
     if (isConnected()) deadlineJob.requestRun();
   });
+  const removeSettingsListener = dependencies.onSettingsChange(deadlineJob.retryNow);
   deadlineJob.requestRun();
 
   return {
     enqueuePayload,
     cancelPayload,
+    failUnusedPayloads: (transaction) => failUnusedPayloads(transaction, progress.emitEvent),
     async postponeFallback(transaction, payloadId) {
       const updatedRows = await transaction
         .update(outboxPayloads)
@@ -165,6 +184,9 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     reportProgress: progress.emitEvent,
     onProgress: progress.addListener,
     onEntriesReady: (listener) => events.on('entriesReady', listener),
-    dispose: deadlineJob.dispose,
+    dispose() {
+      removeSettingsListener();
+      deadlineJob.dispose();
+    },
   };
 }

@@ -77,10 +77,11 @@ async function processEnvelope(
     return undefined;
   }
 
-  const plaintext = decodePlaintext(decrypted.plaintext);
+  // A dropped payload's id is not recorded, or a retry after Unblock would count as a duplicate.
+  const plaintext = isBlocked ? null : decodePlaintext(decrypted.plaintext);
   const ids = plaintext ? [envelope.nonce, plaintext.id] : [envelope.nonce];
   const newIds = await recordReceivedIds(transaction, accountId, ids, clock.getTime());
-  if (!plaintext || isBlocked) return undefined;
+  if (!plaintext) return undefined;
 
   const { id: payloadId, payload } = plaintext;
   const payloadContext = {
@@ -109,14 +110,18 @@ async function recoverSession(
   transaction: Transaction,
   { handlers, outbox, sessions, transport }: ProcessingContext,
   sender: Device,
-  { type, nonce }: Envelope,
+  envelope: Envelope,
 ): Promise<void> {
   const reply = { to: { deviceId: sender.id }, type: 'message', route: { transport } } as const;
-  const wasReset = await sessions.resetSessions(transaction, sender.id);
+  const { wasReset, retryAt } = await sessions.resetSessions(transaction, envelope);
   if (wasReset) {
     await outbox.enqueuePayload(transaction, { ...reply, payload: { kind: 'sessionReset' } });
   }
-  if (type !== 'message') return;
-  await outbox.enqueuePayload(transaction, { ...reply, payload: { kind: 'resendRequest', nonce } });
+  if (envelope.type !== 'message') return;
+  await outbox.enqueuePayload(transaction, {
+    ...reply,
+    sendAt: retryAt,
+    payload: { kind: 'resendRequest', nonce: envelope.nonce },
+  });
   if (wasReset) await handlers.handleUndecryptableMessage(transaction, sender);
 }

@@ -1,9 +1,9 @@
 import { deserializeSession, pruneSession, serializeSession, type Session } from '@alcove/crypto';
-import { MAX_SESSIONS_PER_DEVICE, SESSION_RECOVERY_INTERVAL_MS } from '@alcove/protocol';
-import { and, desc, eq, lte, notInArray, sql } from 'drizzle-orm';
+import { MAX_SESSIONS_PER_DEVICE } from '@alcove/protocol';
+import { and, desc, eq, notInArray, sql } from 'drizzle-orm';
 import type { Reader, Transaction } from '../database/database';
 import { defineStatement } from '../database/prepared-statement';
-import { sessionResets, sessions } from '../database/schema/sessions';
+import { sessions } from '../database/schema/sessions';
 
 const selectSession = defineStatement((reader) =>
   reader
@@ -71,26 +71,6 @@ export async function deleteSurplusSessions(
     .orderBy(desc(sessions.recency))
     .limit(MAX_SESSIONS_PER_DEVICE);
   await transaction.delete(sessions).where(and(isDevice, notInArray(sessions.id, latestIds)));
-}
-
-/** Makes the next envelope to a device start a new session. Returns false if that was done recently. */
-export async function resetSessions(
-  transaction: Transaction,
-  deviceId: string,
-  time: number,
-): Promise<boolean> {
-  const resets = await transaction
-    .insert(sessionResets)
-    .values({ deviceId, resetAt: time })
-    .onConflictDoUpdate({
-      target: sessionResets.deviceId,
-      set: { resetAt: time },
-      setWhere: lte(sessionResets.resetAt, time - SESSION_RECOVERY_INTERVAL_MS),
-    })
-    .returning();
-  if (resets.length === 0) return false;
-  await transaction.update(sessions).set({ canSend: false }).where(eq(sessions.deviceId, deviceId));
-  return true;
 }
 
 export async function deleteExpiredSkippedKeys(

@@ -15,11 +15,11 @@ import { deleteExpiredChatKeys } from './chat-keys';
 import { decryptIncoming, type DecryptedEnvelope } from './decrypt-incoming';
 import { createPrekeyJob, type PrekeyDependencies } from './prekey-job';
 import { deleteExpiredPrekeys } from './prekey-rows';
+import { resetSessions, type ResetResult } from './reset-sessions';
 import {
   deleteExpiredSkippedKeys,
   deleteSurplusSessions,
   findSendingSession,
-  resetSessions,
   storeSendingSession,
   updateSessionState,
 } from './session-rows';
@@ -40,8 +40,8 @@ export interface SessionService {
     sender: Device,
     envelope: Envelope,
   ) => Promise<DecryptedEnvelope | undefined>;
-  /** Makes the next envelope start a new session. Returns false if that was done within the hour. */
-  resetSessions: (transaction: Transaction, deviceId: string) => Promise<boolean>;
+  /** Makes the next envelope to the sender start a new session, at most once an hour. */
+  resetSessions: (transaction: Transaction, failedEnvelope: Envelope) => Promise<ResetResult>;
   /** Mixes a call's key into each `message` for `deviceId`, until `deactivateChatKey`. */
   activateChatKey: (deviceId: string, chatKey: ChatKey) => void;
   deactivateChatKey: (deviceId: string) => void;
@@ -115,7 +115,7 @@ export function createSessionService(dependencies: Dependencies): SessionService
         throw error;
       }
     },
-    resetSessions: (transaction, deviceId) => resetSessions(transaction, deviceId, clock.getTime()),
+    resetSessions: (transaction, envelope) => resetSessions(transaction, envelope, clock.getTime()),
     activateChatKey: (deviceId, chatKey) => activeChatKeys.set(deviceId, chatKey),
     deactivateChatKey: (deviceId) => activeChatKeys.delete(deviceId),
     dispose() {

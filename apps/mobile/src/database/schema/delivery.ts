@@ -25,6 +25,12 @@ export const outboxPayloads = sqliteTable(
     /** What follows if Bluetooth has not delivered by `fallbackAt`. */
     fallback: text('fallback', { enum: ['internet', 'askUser'] }),
     fallbackAt: integer('fallback_at'),
+    /** Until it is sent, choosing a Bluetooth mode gives it that mode's route. */
+    followsTransportMode: integer('follows_transport_mode', { mode: 'boolean' })
+      .notNull()
+      .default(false),
+    /** The queues pass over it until this time. */
+    sendAt: integer('send_at').notNull().default(0),
     expiresAt: integer('expires_at').notNull(),
     isVerificationStep: integer('is_verification_step', { mode: 'boolean' }).notNull(),
     plaintext: bytes('plaintext').notNull(),
@@ -32,6 +38,7 @@ export const outboxPayloads = sqliteTable(
   (table) => [
     index('outbox_payloads_message').on(table.messageSequence),
     index('outbox_payloads_fallback').on(table.fallbackAt),
+    index('outbox_payloads_send_time').on(table.sendAt),
     index('outbox_payloads_expiry').on(table.expiresAt),
   ],
 );

@@ -39,7 +39,12 @@ export const sessions = sqliteTable(
 
 export const sessionResets = sqliteTable(
   'session_resets',
-  { ...deviceReference, resetAt: integer('reset_at').notNull() },
+  {
+    ...deviceReference,
+    resetAt: integer('reset_at').notNull(),
+    /** The session of the envelope that caused the reset; null if its header was malformed. */
+    failedSessionId: text('failed_session_id'),
+  },
   (table) => [primaryKey({ columns: [table.deviceId] })],
 );
 

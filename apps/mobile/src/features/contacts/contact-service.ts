@@ -4,10 +4,12 @@ import type { LiveQuery } from '../../database/database';
 import { contacts } from '../../database/schema/contacts';
 import { devices as deviceTable } from '../../database/schema/devices';
 import type { PayloadHandler } from '../../delivery/incoming-payload';
+import type { Outbox } from '../../delivery/outbox';
 import type { DeviceDirectory } from '../../devices/device-directory';
 import type { LocalDevice } from '../../devices/local-device';
 import type { Diagnostics } from '../../diagnostics/diagnostics';
 import { createBackgroundJob } from '../../scheduling/background-job';
+import { cleanName } from './address-book-numbers';
 import { confirmClaimedNumbers } from './confirm-claimed-numbers';
 import { readContactKeys, type ContactKeys } from './contact-keys';
 import { listContacts, readContact, type Contact } from './contact-queries';
@@ -39,10 +41,11 @@ interface Dependencies extends MatchDependencies {
   devices: DeviceDirectory;
   diagnostics: Diagnostics;
   localDevice: LocalDevice;
+  outbox: Pick<Outbox, 'failUnusedPayloads'>;
 }
 
 export function createContactService(dependencies: Dependencies): ContactService {
-  const { clock, database, devices, diagnostics, localDevice } = dependencies;
+  const { clock, database, devices, diagnostics, localDevice, outbox } = dependencies;
   const confirmationJob = createBackgroundJob({
     name: 'contacts.confirmNumbers',
     clock,
@@ -87,7 +90,10 @@ export function createContactService(dependencies: Dependencies): ContactService
     saveContact: (accountId) => updateContact({ accountId, isSaved: true }),
     setBlocked: (accountId, isBlocked) => updateContact({ accountId, isBlocked }),
     removeContact: (accountId) =>
-      database.runTransaction((transaction) => deleteContact(transaction, dependencies, accountId)),
+      database.runTransaction(async (transaction) => {
+        await deleteContact(transaction, dependencies, accountId);
+        await outbox.failUnusedPayloads(transaction);
+      }),
     acceptKeyChange: (accountId, fingerprints) =>
       database.runTransaction((transaction) =>
         devices.acceptFingerprints(transaction, accountId, fingerprints),
@@ -95,7 +101,7 @@ export function createContactService(dependencies: Dependencies): ContactService
     async handleProfile(transaction, profile, { sender }) {
       await transaction
         .update(deviceTable)
-        .set({ name: profile.deviceName })
+        .set({ name: cleanName(profile.deviceName) })
         .where(eq(deviceTable.id, sender.id));
       if (sender.accountId === localDevice.accountId) return;
       await storeContact(transaction, devices, {

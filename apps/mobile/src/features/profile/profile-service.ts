@@ -93,6 +93,14 @@ export function createProfileService(dependencies: Dependencies): ProfileService
     }
   }
   dependencies.devices.onTrustChange(handleTrustChange);
+  // A change of transport mode can move a queued profile to Bluetooth.
+  outbox.onProgress(async (transaction, progress) => {
+    if (progress.status !== 'queued' || progress.transport !== 'bluetooth') return;
+    await transaction
+      .update(profileRecipients)
+      .set({ transport: 'bluetooth' })
+      .where(eq(profileRecipients.payloadId, progress.payloadId));
+  });
 
   return {
     watchProfile: () => database.watchQuery(readProfile),

@@ -1,0 +1,85 @@
+import { deriveGroupId } from '@alcove/crypto';
+import { HOUR_MS } from '@alcove/protocol';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { setUpHarness, waitUntil, type TestClient } from '../harness';
+import { deliverText, listNotices, waitForText } from '../harness/chat';
+import { grantLocationPermission } from '../location/live-share';
+
+const { createContactPair, createRegisteredClient } = setUpHarness();
+
+let sender: TestClient;
+let member: TestClient;
+
+beforeAll(async () => {
+  [sender, member] = await createContactPair({ prepareAdapters: grantLocationPermission });
+});
+
+/** A new group of `sender`, `member` and a third account, stored on both of those phones. */
+async function createGroup() {
+  const thirdMember = await createRegisteredClient();
+  const thirdMemberId = thirdMember.accountId;
+  thirdMember.killApp();
+  const memberIds = [sender.accountId, member.accountId, thirdMemberId].sort();
+  for (const { accountId, services } of [sender, member]) {
+    await services.database.runTransaction((transaction) =>
+      services.conversations.resolveConversation(transaction, memberIds, accountId),
+    );
+  }
+  return { groupId: deriveGroupId(sender.adapters.crypto, memberIds), thirdMemberId };
+}
+
+/** Sends a text to the group, and returns whether the phone of `member` decrypted it. */
+async function doesTextReachMember(groupId: string) {
+  const { database, messaging } = sender.services;
+  const { id } = await database.runTransaction((transaction) =>
+    messaging.addMessage(transaction, groupId, { kind: 'text', text: 'to the group' }),
+  );
+  await deliverText(sender, member, `queued behind ${id}`);
+  return (await member.executeSql('SELECT 1 FROM received_ids WHERE id = ?', [id])).length > 0;
+}
+
+async function leaveGroup(groupId: string) {
+  await member.services.conversations.leaveGroup(groupId);
+  await waitUntil(async () => (await listNotices(sender, groupId)).includes('memberLeft'));
+}
+
+describe('a group message', () => {
+  it('is not sent to a member who left', async () => {
+    const { groupId } = await createGroup();
+
+    await leaveGroup(groupId);
+
+    expect(await doesTextReachMember(groupId)).toBe(false);
+  });
+
+  it('is sent to a member who left and then wrote to the group', async () => {
+    const { groupId } = await createGroup();
+    await leaveGroup(groupId);
+
+    await member.services.messaging.sendText(groupId, 'back');
+    await waitForText(sender, groupId, 'back');
+
+    expect(await doesTextReachMember(groupId)).toBe(true);
+  });
+
+  it('is not sent to a blocked member', async () => {
+    const { groupId, thirdMemberId } = await createGroup();
+    await sender.services.contacts.setBlocked(thirdMemberId, true);
+
+    await sender.services.messaging.sendText(groupId, 'hello');
+
+    const recipientSql = 'SELECT 1 FROM outbox_recipients WHERE account_id = ?';
+    expect(await sender.executeSql(recipientSql, [thirdMemberId])).toEqual([]);
+  });
+});
+
+it("stops a group's live share after a member was removed from the contacts", async () => {
+  const { groupId, thirdMemberId } = await createGroup();
+  const { contacts, location } = sender.services;
+  await location.startLiveShare({ conversationId: groupId, durationMs: HOUR_MS });
+  await contacts.removeContact(thirdMemberId);
+
+  await location.stopLiveShares();
+
+  expect(await location.watchOutgoingShares().getValue()).toEqual([]);
+});
