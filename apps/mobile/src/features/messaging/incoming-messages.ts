@@ -9,6 +9,7 @@ import { enqueueReceipt } from '../../delivery/receipts';
 import type { LocalDevice } from '../../devices/local-device';
 import { listVerifiedFingerprints } from '../../devices/trust';
 import type { Clock } from '../../platform/clock';
+import { isAccountBlocked } from '../contacts/contact-queries';
 import { IS_UNREAD } from './conversation-queries';
 import type { ConversationService } from './conversation-service';
 import type { ChatMessage } from './message-rows';
@@ -74,6 +75,7 @@ export async function markMessagesRead(
   const incomingRows = readRows.filter((row) => row.direction === 'incoming');
 
   for (const [accountId, rows] of Object.entries(groupBy(incomingRows, (row) => row.senderId))) {
+    if (await isAccountBlocked(transaction, accountId)) continue;
     for (const kind of transport.enumValues) {
       const payloadIds = rows.filter((row) => row.transport === kind).map((row) => row.id);
       await enqueueReceipt(transaction, outbox, {
