@@ -1,8 +1,9 @@
 import { MAX_PRESENCE_ACCOUNTS } from '@alcove/protocol';
-import { sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RelayConnection } from '../api/relay-connection';
 import type { Database } from '../database/database';
+import { contacts } from '../database/schema/contacts';
 import { accounts } from '../database/schema/devices';
 import type { Diagnostics } from '../diagnostics/diagnostics';
 import type { Clock } from '../platform/clock';
@@ -38,11 +39,12 @@ export function createPresenceSubscription(dependencies: Dependencies): Presence
     const connectionState = connection.store.getState();
     if (connectionState.status !== 'connected') return;
     const rows = await database.runQuery((reader) =>
-      // Oldest first, so that unknown senders cannot displace contacts past the limit.
+      // Saved contacts first and then the oldest, so that unknown senders cannot displace either.
       reader
-        .select()
+        .select({ id: accounts.id })
         .from(accounts)
-        .orderBy(sql`rowid`)
+        .leftJoin(contacts, eq(contacts.accountId, accounts.id))
+        .orderBy(desc(sql`${contacts.isSaved} is true`), sql`${accounts}.rowid`)
         .limit(MAX_PRESENCE_ACCOUNTS),
     );
     await devices.applyPresence(await connection.subscribePresence(rows.map(({ id }) => id)));

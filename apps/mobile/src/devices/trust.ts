@@ -12,7 +12,8 @@ export interface AccountTrust {
   acceptedFingerprints: string[];
 }
 
-const ACCOUNT_IDS = sql`(select value from json_each(${sql.placeholder('accountIdsJson')}))`;
+/** The ids in the parameter `accountIdsJson`, which can exceed SQLite's limit on parameters. */
+export const ACCOUNT_IDS = sql`(select value from json_each(${sql.placeholder('accountIdsJson')}))`;
 
 const selectAccounts = defineStatement((reader) =>
   reader.select().from(accounts).where(inArray(accounts.id, ACCOUNT_IDS)),

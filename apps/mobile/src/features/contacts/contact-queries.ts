@@ -1,9 +1,11 @@
 import { formatPhoneNumber, type FileReference } from '@alcove/protocol';
 import { eq, inArray } from 'drizzle-orm';
 import type { Reader } from '../../database/database';
+import { defineStatement } from '../../database/prepared-statement';
 import { contacts } from '../../database/schema/contacts';
 import { deriveBadgeState, type BadgeState } from '../../devices/badge-state';
 import {
+  ACCOUNT_IDS,
   listUnacceptedFingerprints,
   readTrustByAccount,
   type AccountTrust,
@@ -25,9 +27,13 @@ export interface Contact {
   pendingFirstCallGreen: boolean;
 }
 
+const selectContacts = defineStatement((reader) =>
+  reader.select().from(contacts).where(inArray(contacts.accountId, ACCOUNT_IDS)),
+);
+
 /** Returns one contact for each id, in order. An id with nothing stored gives an unknown person. */
 export async function readContacts(reader: Reader, accountIds: string[]): Promise<Contact[]> {
-  const rows = await reader.select().from(contacts).where(inArray(contacts.accountId, accountIds));
+  const rows = await selectContacts(reader).all({ accountIdsJson: JSON.stringify(accountIds) });
   const rowsById = new Map(rows.map((row) => [row.accountId, row]));
   const trustById = await readTrustByAccount(reader, accountIds);
   return accountIds.map((id) => buildContact(id, rowsById.get(id), trustById.get(id)));
