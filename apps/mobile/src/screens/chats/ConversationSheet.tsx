@@ -13,21 +13,6 @@ import { useServices } from '../../store/account-context';
 import { useAsyncAction } from '../../store/use-async-action';
 import { getDirectContact } from '../chat/direct-contact';
 
-const CONFIRMATION_TEXTS = {
-  deleteConversation: {
-    title: 'Delete this chat?',
-    message: 'Its messages and files are deleted from this phone. Other people keep their copies.',
-    confirmLabel: 'Delete from this phone',
-  },
-  leaveGroup: {
-    title: 'Leave this group?',
-    message: 'You won’t receive its new messages. The ones you have stay on this phone.',
-    confirmLabel: 'Leave',
-  },
-};
-
-type ConfirmedOperation = keyof typeof CONFIRMATION_TEXTS;
-
 interface ConversationSheetProps {
   conversation: Conversation;
   onClose: () => void;
@@ -37,12 +22,12 @@ interface ConversationSheetProps {
 export function ConversationSheet({ conversation, onClose }: ConversationSheetProps): ReactElement {
   const navigation = useMainNavigation();
   const { contacts, conversations } = useServices();
-  const [operation, setOperation] = useState<ConfirmedOperation | null>(null);
+  const [confirmation, setConfirmation] = useState<'deleteChat' | 'leaveGroup' | null>(null);
   const contact = getDirectContact(conversation);
 
-  const [runOperation] = useAsyncAction((name: ConfirmedOperation) => {
+  const [leaveGroup] = useAsyncAction(() => {
     onClose();
-    return conversations[name](conversation.id);
+    return conversations.leaveGroup(conversation.id);
   });
   const [setBlocked] = useAsyncAction((isBlocked: boolean) => {
     onClose();
@@ -54,13 +39,18 @@ export function ConversationSheet({ conversation, onClose }: ConversationSheetPr
     navigation.navigate('ContactDetails', { accountId });
   }
 
-  if (operation !== null) {
+  if (confirmation === 'deleteChat') {
+    return <DeleteChatConfirmation conversationId={conversation.id} onClose={onClose} />;
+  }
+  if (confirmation === 'leaveGroup') {
     return (
       <Confirmation
         isVisible
         isDestructive
-        {...CONFIRMATION_TEXTS[operation]}
-        onConfirm={() => runOperation(operation)}
+        title="Leave this group?"
+        message="You won’t receive its new messages. The ones you have stay on this phone."
+        confirmLabel="Leave"
+        onConfirm={leaveGroup}
         onCancel={onClose}
       />
     );
@@ -86,13 +76,17 @@ export function ConversationSheet({ conversation, onClose }: ConversationSheetPr
         </View>
       )}
       {!contact && !conversation.hasLeft && (
-        <SheetAction icon={LogOut} label="Leave group" onPress={() => setOperation('leaveGroup')} />
+        <SheetAction
+          icon={LogOut}
+          label="Leave group"
+          onPress={() => setConfirmation('leaveGroup')}
+        />
       )}
       <SheetAction
         isDestructive
         icon={Trash}
         label="Delete chat"
-        onPress={() => setOperation('deleteConversation')}
+        onPress={() => setConfirmation('deleteChat')}
       />
     </Sheet>
   );

@@ -8,13 +8,15 @@ import { useMainNavigation } from '../../navigation/routes';
 import { useServices } from '../../store/account-context';
 import { useAsyncAction } from '../../store/use-async-action';
 import { VoiceProfileRow } from '../calls/VoiceProfileRow';
+import { DeleteChatConfirmation } from '../chats/DeleteChatConfirmation';
 
 export function ContactOptions({ contact }: { contact: Contact }): ReactElement {
   const { accountId, isBlocked, isSaved } = contact;
   const { contacts } = useServices();
   const [saveContact] = useAsyncAction(contacts.saveContact);
   const [setBlocked] = useAsyncAction(contacts.setBlocked);
-  const [isRemovalOpen, setIsRemovalOpen] = useState(false);
+  const [confirmation, setConfirmation] = useState<'deleteChat' | 'removeContact' | null>(null);
+  const closeConfirmation = (): void => setConfirmation(null);
   return (
     <>
       <SectionLabel>Options</SectionLabel>
@@ -26,12 +28,20 @@ export function ContactOptions({ contact }: { contact: Contact }): ReactElement 
         onPress={() => setBlocked(accountId, !isBlocked)}
       />
       <SettingsRow
+        title="Delete chat"
+        titleColor="danger"
+        onPress={() => setConfirmation('deleteChat')}
+      />
+      <SettingsRow
         title="Remove contact"
         titleColor="danger"
-        onPress={() => setIsRemovalOpen(true)}
+        onPress={() => setConfirmation('removeContact')}
       />
-      {isRemovalOpen && (
-        <RemoveContactConfirmation contact={contact} onClose={() => setIsRemovalOpen(false)} />
+      {confirmation === 'deleteChat' && (
+        <DeleteChatConfirmation conversationId={accountId} onClose={closeConfirmation} />
+      )}
+      {confirmation === 'removeContact' && (
+        <RemoveContactConfirmation contact={contact} onClose={closeConfirmation} />
       )}
     </>
   );
