@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { HourCycleProvider } from './components/HourCycleProvider';
 import { PrivacyOverlay } from './components/PrivacyOverlay';
 import { ToastProvider } from './components/ToastProvider';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -28,7 +29,9 @@ export function App({ lifecycle, adapters }: AppDependencies): ReactElement {
                 onError={(error) => lifecycle.diagnostics.recordError('screen.render', error)}
               >
                 <ToastProvider>
-                  <RootNavigator />
+                  <HourCycleProvider>
+                    <RootNavigator />
+                  </HourCycleProvider>
                 </ToastProvider>
               </ErrorBoundary>
               <PrivacyOverlay />

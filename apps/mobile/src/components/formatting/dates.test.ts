@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { formatTimestamp } from './dates';
+import { formatTime, formatTimestamp } from './dates';
 
 const NOW = new Date('2027-01-08T00:10').getTime();
 
@@ -10,5 +10,12 @@ it.each([
   ['2027-01-01T12:00', '1 Jan'],
   ['2026-11-02T12:00', '2 Nov 2026'],
 ])('formats %s as "%s" just after midnight on 8 January', (localTime, expected) => {
-  expect(formatTimestamp(new Date(localTime).getTime(), NOW)).toBe(expected);
+  expect(formatTimestamp(new Date(localTime).getTime(), NOW, 'h23')).toBe(expected);
+});
+
+it.each([
+  ['2027-01-08T00:05', '12:05\u00a0AM'],
+  ['2027-01-08T14:32', '2:32\u00a0PM'],
+])('formats %s as "%s" on a 12-hour clock', (localTime, expected) => {
+  expect(formatTime(new Date(localTime).getTime(), 'h12')).toBe(expected);
 });

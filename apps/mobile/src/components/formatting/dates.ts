@@ -3,10 +3,13 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
 const DAYS_PER_WEEK = 7;
+const TIME_PATTERNS = { h12: 'h:mm\u00a0a', h23: 'HH:mm' };
 
-/** `14:32` */
-export function formatTime(time: number): string {
-  return format(time, 'HH:mm');
+export type HourCycle = keyof typeof TIME_PATTERNS;
+
+/** `14:32` or `2:32 PM` */
+export function formatTime(time: number, hourCycle: HourCycle): string {
+  return format(time, TIME_PATTERNS[hourCycle]);
 }
 
 /** `8 Jan 2027` */
@@ -30,6 +33,8 @@ export function formatDay(time: number, now: number): string {
 }
 
 /** The time of day if `time` is today, otherwise the day. For list rows. */
-export function formatTimestamp(time: number, now: number): string {
-  return differenceInCalendarDays(now, time) === 0 ? formatTime(time) : formatDay(time, now);
+export function formatTimestamp(time: number, now: number, hourCycle: HourCycle): string {
+  return differenceInCalendarDays(now, time) === 0
+    ? formatTime(time, hourCycle)
+    : formatDay(time, now);
 }

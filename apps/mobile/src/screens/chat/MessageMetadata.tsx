@@ -13,6 +13,7 @@ import { formatTime } from '../../components/formatting/dates';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import type { Message, MessageStatus } from '../../database/schema/messages';
+import { useHourCycle } from '../../store/hour-cycle-context';
 import { spacing } from '../../theme';
 import { getBubbleColors } from './bubble-colors';
 import { CALL_PROTECTION_LABEL, STATUS_LABELS, TRANSPORT_LABELS } from './message-text';
@@ -35,6 +36,7 @@ const STATUS_ICONS: Record<MessageStatus, LucideIcon> = {
 /** The last line of a bubble: transport, time and delivery status. */
 export function MessageMetadata({ message }: { message: Message }): ReactElement {
   const { createdAt, direction, isCallProtected, status, transport } = message;
+  const hourCycle = useHourCycle();
   const color = getBubbleColors(message).secondary;
   const isOutgoing = direction === 'outgoing';
   return (
@@ -49,7 +51,7 @@ export function MessageMetadata({ message }: { message: Message }): ReactElement
         label={TRANSPORT_LABELS[transport]}
       />
       <Text variant="caption" color={color}>
-        {formatTime(createdAt)}
+        {formatTime(createdAt, hourCycle)}
       </Text>
       {isOutgoing && (
         <Icon icon={STATUS_ICONS[status]} size="tiny" color={color} label={STATUS_LABELS[status]} />

@@ -2,13 +2,14 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { Confirmation } from '../../components/Confirmation';
-import { formatDate, formatTime } from '../../components/formatting/dates';
+import { formatDate, formatTime, type HourCycle } from '../../components/formatting/dates';
 import { Sheet } from '../../components/Sheet';
 import { SheetAction } from '../../components/SheetAction';
 import { Text } from '../../components/Text';
 import type { Message } from '../../database/schema/messages';
 import { useServices } from '../../store/account-context';
 import { useAdapters } from '../../store/app-context';
+import { useHourCycle } from '../../store/hour-cycle-context';
 import { useToast } from '../../store/toast-context';
 import { useAsyncAction } from '../../store/use-async-action';
 import { SaveFileAction } from '../attachments/SaveFileAction';
@@ -23,6 +24,7 @@ export function MessageSheet({ message, onClose }: MessageSheetProps): ReactElem
   const { content } = message;
   const { messaging } = useServices();
   const { clipboard } = useAdapters();
+  const hourCycle = useHourCycle();
   const showToast = useToast();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
@@ -53,7 +55,7 @@ export function MessageSheet({ message, onClose }: MessageSheetProps): ReactElem
   return (
     <Sheet title="Message" onClose={onClose}>
       <Text variant="bodySmall" color="textSecondary">
-        {describeDelivery(message)}
+        {describeDelivery(message, hourCycle)}
       </Text>
       {content.kind === 'file' && (
         <SaveFileAction
@@ -75,15 +77,12 @@ export function MessageSheet({ message, onClose }: MessageSheetProps): ReactElem
   );
 }
 
-function describeDelivery({
-  createdAt,
-  direction,
-  isCallProtected,
-  status,
-  transport,
-}: Message): string {
+function describeDelivery(
+  { createdAt, direction, isCallProtected, status, transport }: Message,
+  hourCycle: HourCycle,
+): string {
   const details = [
-    `${formatDate(createdAt)}, ${formatTime(createdAt)}`,
+    `${formatDate(createdAt)}, ${formatTime(createdAt, hourCycle)}`,
     TRANSPORT_LABELS[transport],
   ];
   if (direction === 'outgoing') details.push(STATUS_LABELS[status]);

@@ -5,6 +5,7 @@ import { SecurityBadge } from '../../components/SecurityBadge';
 import { Text } from '../../components/Text';
 import type { Message } from '../../database/schema/messages';
 import type { Conversation } from '../../features/messaging/conversation-queries';
+import { useHourCycle } from '../../store/hour-cycle-context';
 import { spacing } from '../../theme';
 import { CallRecordIcon } from '../calls/CallRecordIcon';
 import { describeMessage } from './message-text';
@@ -16,13 +17,14 @@ interface NoticeLineProps {
 
 /** A line that this device added to the chat. */
 export function NoticeLine({ message, conversation }: NoticeLineProps): ReactElement {
+  const hourCycle = useHourCycle();
   return (
     <View style={styles.line}>
       <View aria-hidden>
         <NoticeSymbol content={message.content} />
       </View>
       <Text variant="bodySmall" color="textSecondary" align="center" style={styles.text}>
-        {describeMessage(message, conversation)} · {formatTime(message.createdAt)}
+        {describeMessage(message, conversation)} · {formatTime(message.createdAt, hourCycle)}
       </Text>
     </View>
   );

@@ -7,6 +7,7 @@ import { NameWithBadge } from '../../components/NameWithBadge';
 import { ListRow } from '../../components/Row';
 import { Text } from '../../components/Text';
 import type { ConversationSummary } from '../../features/messaging/conversation-queries';
+import { useHourCycle } from '../../store/hour-cycle-context';
 import { createStylesHook, sizes, spacing } from '../../theme';
 import { getConversationPreview } from './conversation-preview';
 import { ConversationAvatar } from './ConversationAvatar';
@@ -25,6 +26,7 @@ export function ConversationRow({
   onLongPress,
 }: ConversationRowProps): ReactElement {
   const styles = useStyles();
+  const hourCycle = useHourCycle();
   const { title, badgeState, lastMessage, unreadCount } = conversation;
   const isUndelivered =
     lastMessage?.status === 'failed' || lastMessage?.status === 'awaitingChoice';
@@ -40,7 +42,7 @@ export function ConversationRow({
       trailing={
         <View style={styles.status}>
           <Text variant="caption" color="textSecondary">
-            {lastMessage && formatTimestamp(lastMessage.createdAt, now)}
+            {lastMessage && formatTimestamp(lastMessage.createdAt, now, hourCycle)}
           </Text>
           {isUndelivered && (
             <Icon icon={CircleAlert} size="medium" color="danger" label="Not delivered" />

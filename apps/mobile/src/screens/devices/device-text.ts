@@ -1,5 +1,10 @@
 import { DAY_MS } from '@alcove/protocol';
-import { formatDate, formatDay, formatTime } from '../../components/formatting/dates';
+import {
+  formatDate,
+  formatDay,
+  formatTime,
+  type HourCycle,
+} from '../../components/formatting/dates';
 import type { Device } from '../../database/schema/devices';
 import type { OwnDevice } from '../../features/own-devices/own-device-queries';
 
@@ -23,10 +28,14 @@ export function getUnconfirmedTitle({ isNewer }: OwnDevice): string {
   return isNewer ? 'A new device signed in with your number' : 'Another device uses your number';
 }
 
-export function describeUnconfirmedDevice({ createdAt, isNewer }: OwnDevice, now: number): string {
+export function describeUnconfirmedDevice(
+  { createdAt, isNewer }: OwnDevice,
+  now: number,
+  hourCycle: HourCycle,
+): string {
   const day = formatDay(createdAt, now) === 'Today' ? 'today' : formatDate(createdAt);
   const advice = isNewer
     ? 'It can already receive your messages and calls. If it isn’t yours, remove it now. If it is,'
     : 'It also receives your messages. Remove it if you no longer use it, or if it was this phone before a reinstall. Otherwise,';
-  return `Added ${day}, ${formatTime(createdAt)}. ${advice} compare this code with the one it shows.`;
+  return `Added ${day}, ${formatTime(createdAt, hourCycle)}. ${advice} compare this code with the one it shows.`;
 }

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Text } from '../../components/Text';
 import { hasEnded } from '../../features/location/live-locations';
 import { useServices } from '../../store/account-context';
+import { useHourCycle } from '../../store/hour-cycle-context';
 import { useCurrentTime } from '../../store/use-current-time';
 import { useLiveQuery } from '../../store/use-live-query';
 import { getBubbleColors } from '../chat/bubble-colors';
@@ -16,6 +17,7 @@ export function LiveLocationBody(props: MessageBodyProps): ReactElement | null {
     useMemo(() => location.watchLiveLocation(sequence), [location, sequence]),
   );
   const now = useCurrentTime(SHARE_REFRESH_INTERVAL_MS);
+  const hourCycle = useHourCycle();
   const colors = getBubbleColors(props.message);
   if (!liveLocation) return null;
 
@@ -27,7 +29,11 @@ export function LiveLocationBody(props: MessageBodyProps): ReactElement | null {
         {describeLiveStatus(liveLocation, now)}
       </Text>
       {position && (
-        <LocationBody {...props} position={position} caption={describeLastUpdate(liveLocation)} />
+        <LocationBody
+          {...props}
+          position={position}
+          caption={describeLastUpdate(liveLocation, hourCycle)}
+        />
       )}
       {!position && isLive && <Text color={colors.primary}>No position yet</Text>}
     </>

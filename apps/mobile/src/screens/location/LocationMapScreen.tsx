@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useServices } from '../../store/account-context';
 import { useAdapters } from '../../store/app-context';
+import { useHourCycle } from '../../store/hour-cycle-context';
 import { useCurrentTime } from '../../store/use-current-time';
 import { useLiveQuery } from '../../store/use-live-query';
 import { createStylesHook, spacing, ThemeContext, useColors } from '../../theme';
@@ -30,6 +31,7 @@ export function LocationMapScreen({ route }: MainScreenProps<'LocationMap'>): Re
     useMemo(() => location.watchLiveLocation(messageSequence), [location, messageSequence]),
   );
   const now = useCurrentTime(SHARE_REFRESH_INTERVAL_MS);
+  const hourCycle = useHourCycle();
   const position = liveLocation?.position ?? route.params.position;
   const copyCoordinates = useCopyCoordinates(position);
 
@@ -57,7 +59,7 @@ export function LocationMapScreen({ route }: MainScreenProps<'LocationMap'>): Re
         <Text variant="titleMedium">{formatCoordinates(position)}</Text>
         <Text variant="bodySmall" color="textSecondary">
           {formatAccuracy(position)}
-          {liveLocation && ` · ${describeLastUpdate(liveLocation)}`}
+          {liveLocation && ` · ${describeLastUpdate(liveLocation, hourCycle)}`}
         </Text>
         <Text variant="bodySmall" color="textSecondary">
           Google sees which area this map shows.

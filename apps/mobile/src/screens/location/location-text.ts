@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS, type Position } from '@alcove/protocol';
-import { formatTime } from '../../components/formatting/dates';
+import { formatTime, type HourCycle } from '../../components/formatting/dates';
 import type { LiveLocation } from '../../database/schema/location';
 import { hasEnded } from '../../features/location/live-locations';
 
@@ -31,6 +31,6 @@ export function describeLiveStatus(liveLocation: LiveLocation, time: number): st
   return `Live · ${formatTimeLeft(liveLocation.expiresAt - time)}`;
 }
 
-export function describeLastUpdate({ updatedAt }: LiveLocation): string {
-  return `Updated ${formatTime(updatedAt)}`;
+export function describeLastUpdate({ updatedAt }: LiveLocation, hourCycle: HourCycle): string {
+  return `Updated ${formatTime(updatedAt, hourCycle)}`;
 }

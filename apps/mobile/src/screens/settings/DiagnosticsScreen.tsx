@@ -8,12 +8,14 @@ import { SettingsRow } from '../../components/Row';
 import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
 import { useLifecycle } from '../../store/app-context';
+import { useHourCycle } from '../../store/hour-cycle-context';
 import { CopyDiagnosticsButton } from './CopyDiagnosticsButton';
 
 const PRIVACY_MESSAGE =
   'This log has no messages, names or numbers in it. It leaves this phone only if you copy it.';
 
 export function DiagnosticsScreen(): ReactElement {
+  const hourCycle = useHourCycle();
   const { entries } = useStore(useLifecycle().diagnostics.store);
   return (
     <Screen
@@ -28,7 +30,7 @@ export function DiagnosticsScreen(): ReactElement {
           <SettingsRow
             title={text}
             titleColor={level === 'error' ? 'danger' : 'textPrimary'}
-            subtitle={`${formatDate(time)}, ${formatTime(time)}`}
+            subtitle={`${formatDate(time)}, ${formatTime(time, hourCycle)}`}
           />
         )}
         emptyState={<EmptyState title="Nothing to report" message={PRIVACY_MESSAGE} />}

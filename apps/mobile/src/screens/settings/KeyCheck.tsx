@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/use-announcement';
 import type { KeyCheckResult } from '../../keys/check-device-keys';
 import { useLifecycle } from '../../store/app-context';
+import { useHourCycle } from '../../store/hour-cycle-context';
 import { useAsyncAction } from '../../store/use-async-action';
 
 const PROBLEM_MESSAGES: Record<Exclude<KeyCheckResult['status'], 'intact'>, string> = {
@@ -40,9 +41,10 @@ export function KeyCheck(): ReactElement {
 }
 
 function KeyCheckMessage({ status, checkedAt }: KeyCheckResult): ReactElement {
+  const hourCycle = useHourCycle();
   const isIntact = status === 'intact';
   const message = isIntact
-    ? `Last checked at ${formatTime(checkedAt)} · all keys are intact`
+    ? `Last checked at ${formatTime(checkedAt, hourCycle)} · all keys are intact`
     : PROBLEM_MESSAGES[status];
   useAnnouncement(message);
 
