@@ -3,7 +3,6 @@ export { deriveGroupId, generateRandomId, hashDeviceList, hashPhoneNumber } from
 
 export { sealBytes, unsealBytes } from './primitives/aead';
 export type { CryptoPrimitives } from './primitives/crypto-primitives';
-export { encodeLabelled } from './primitives/labelled';
 export { createCryptoPrimitives } from './primitives/node-crypto';
 
 export {
@@ -30,14 +29,12 @@ export { computeNumericFingerprint, computeSafetyNumber } from './identity/safet
 export {
   generatePrekey,
   verifyPrekey,
-  type GeneratedPrekey,
   type PrekeyBundle,
-  type PrekeyKind,
   type PublicPrekey,
 } from './session/prekeys';
 export { acceptSession, decryptEnvelope, encryptEnvelope, type ChatKey } from './session/envelope';
 export { createSession } from './session/handshake';
-export { parseHeader, type EnvelopeHeader, type Handshake } from './session/header';
+export { parseHeader } from './session/header';
 export { deserializeSession, serializeSession } from './session/serialization';
 export { isHandshakeExpired, pruneSession, type Session } from './session/session';
 
@@ -70,14 +67,9 @@ export {
   getEncryptedFileSize,
   listFileChunks,
   type FileChunk,
-  type FileSecrets,
 } from './file-encryption';
 
 export { MAX_KNOWN_PEERS, type KnownPeer } from './bluetooth/candidates';
 export { deriveDiscoveryKey, type LinkRole } from './bluetooth/discovery-key';
 export type { LinkCipher } from './bluetooth/link-cipher';
-export {
-  startLinkHandshake,
-  type LinkHandshake,
-  type LinkHandshakeStep,
-} from './bluetooth/link-handshake';
+export { startLinkHandshake } from './bluetooth/link-handshake';

@@ -28,11 +28,6 @@ export function parseDisplayName(input: string): DisplayNameResult {
   return { status: 'valid', displayName };
 }
 
-/** The length that `parseDisplayName` compares with its limit. */
-export function countDisplayNameGraphemes(input: string): number {
-  return countGraphemes(cleanDisplayName(input));
-}
-
 /** Applies `parseDisplayName` to a name that another device sent. */
 export const displayNameSchema = z
   .string()

@@ -38,7 +38,7 @@ export const MAX_STORED_ONE_TIME_PREKEYS = 100;
 // Sessions
 export const MAX_SESSIONS_PER_DEVICE = 5;
 export const UNANSWERED_SESSION_TTL_MS = 7 * DAY_MS;
-export const SESSION_RECOVERY_INTERVAL_MS = HOUR_MS;
+export const SESSION_RECOVERY_INTERVAL_MS = 60 * MINUTE_MS;
 export const CHAT_KEY_RETENTION_MS = 30 * DAY_MS;
 
 // Delivery
@@ -50,10 +50,9 @@ export const ENVELOPE_TTL_MS = {
 } as const;
 export const DUPLICATE_DETECTION_WINDOW_MS = 60 * DAY_MS;
 export const MAX_RESEND_COUNT = 3;
-export const RESEND_WINDOW_MS = 30 * DAY_MS;
 export const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 export const ACK_TIMEOUT_MS = 15 * SECOND_MS;
-export const BLUETOOTH_DELIVERY_TIMEOUT_MS = MINUTE_MS;
+export const BLUETOOTH_DELIVERY_TIMEOUT_MS = 60 * SECOND_MS;
 
 // Files
 export const MAX_FILE_SIZE_BYTES = 100 * MIB;
