@@ -10,6 +10,7 @@ import {
   createFakeBluetoothRadio,
   type FakeBluetoothRadio,
 } from './bluetooth/fake-bluetooth-radio';
+import { createProcessMedium } from './bluetooth/radio-medium';
 import {
   createFakeAttachmentAdapters,
   type FakeAttachmentLibraries,
@@ -69,10 +70,12 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
   const appState = new FakeAppState();
   const fileSystem = createFileSystem(new FakeReactNativeFs(storage, faults));
   const keychain = new FakeKeychain(storage.operatingSystem, storage.keychainItems, faults);
-  const bluetoothRadio = createFakeBluetoothRadio();
+  const radioMedium = createProcessMedium();
+  const bluetoothRadio = createFakeBluetoothRadio(radioMedium);
   faults.onCrash(() => {
     bluetoothRadio.controller.setInRange(false);
     bluetoothRadio.peripheral.stopAdvertising();
+    radioMedium.dispose();
   });
 
   return {

@@ -1,7 +1,9 @@
 import { startTestServer, type TestServer } from '@alcove/api/testing';
+import { DAY_MS } from '@alcove/protocol';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { addMutualContacts } from './chat';
 import { getTestPhoneNumber } from './phone-numbers';
+import { createPhoneSnapshots } from './phone-snapshots';
 import { TestClient, type TestClientOptions } from './test-client';
 
 export type { TestClient };
@@ -14,6 +16,8 @@ export interface Harness {
   installTestClient: (options?: Partial<TestClientOptions>) => TestClient;
   /** A signed-in phone, for a test without messages. It skips the slow wait for prekeys. */
   createRegisteredClient: (options?: Partial<TestClientOptions>) => Promise<TestClient>;
+  /** Like `createTestClient`, for a test that needs the sign-up in the phone's traffic and log. */
+  signUpTestClient: (options?: Partial<TestClientOptions>) => Promise<TestClient>;
   /** A signed-up, connected phone. Pass another client's `phoneE164` for a second device. */
   createTestClient: (options?: Partial<TestClientOptions>) => Promise<TestClient>;
   /** Two signed-up phones that have each other as a contact, and no session yet. */
@@ -29,6 +33,7 @@ export interface Harness {
  */
 export function setUpHarness(serverOptions?: Parameters<typeof startTestServer>[0]): Harness {
   const clients: TestClient[] = [];
+  const snapshots = createPhoneSnapshots();
   let server: TestServer | undefined;
   let phoneNumberCount = 0;
 
@@ -55,10 +60,25 @@ export function setUpHarness(serverOptions?: Parameters<typeof startTestServer>[
     return client;
   }
 
-  async function createTestClient(options?: Partial<TestClientOptions>): Promise<TestClient> {
+  async function signUpTestClient(options?: Partial<TestClientOptions>): Promise<TestClient> {
     const client = installTestClient(options);
     await client.launchApp();
     await client.signUp();
+    return client;
+  }
+
+  async function createTestClient(options: Partial<TestClientOptions> = {}): Promise<TestClient> {
+    // A snapshot dates from real time, so its keys would be old to a relay that is far ahead.
+    const canRestore = options.phoneE164 === undefined && getServer().clock.offsetMs < DAY_MS;
+    if (!canRestore) return signUpTestClient(options);
+
+    const client = installTestClient(options);
+    await snapshots.restoreSnapshot(client, getServer());
+    await client.launchApp();
+    const { displayName } = options;
+    if (displayName !== undefined) await client.services.profile.saveProfile({ displayName });
+    await client.waitUntilConnected();
+    await client.waitUntilIdle();
     return client;
   }
 
@@ -71,13 +91,14 @@ export function setUpHarness(serverOptions?: Parameters<typeof startTestServer>[
   });
   afterAll(async () => {
     await disposeClients(0);
-    await server?.dispose();
+    await Promise.all([server?.dispose(), snapshots.dispose()]);
   });
 
   return {
     getServer,
     installTestClient,
     createRegisteredClient,
+    signUpTestClient,
     createTestClient,
     listTestClients: () => clients,
 

@@ -3,6 +3,7 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { unmaskClientStream } from './websocket-frames';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
+const REQUEST_LINE = /^(GET|POST|PUT|DELETE) \//;
 
 /** The network between one app process and the test server. */
 export interface TcpProxy {
@@ -15,6 +16,8 @@ export interface TcpProxy {
   discardReplies: () => void;
   /** The next matching HTTP request reaches the server, and its connection closes at the reply. */
   dropNextReply: (requestPattern: RegExp) => void;
+  /** Whether an HTTP request is waiting for its reply. */
+  hasPendingRequest: () => boolean;
   /** The bytes of each direction of each connection so far, with WebSocket frames unmasked. */
   readTraffic: () => Buffer[];
   dispose: () => Promise<void>;
@@ -24,6 +27,7 @@ interface Connection {
   sentChunks: Buffer[];
   receivedChunks: Buffer[];
   mode: 'forward' | 'stall' | 'discardReplies' | 'closeAtReply';
+  hasPendingRequest: boolean;
   closeSockets: () => void;
 }
 
@@ -39,6 +43,7 @@ export async function startTcpProxy(serverUrl: string): Promise<TcpProxy> {
       sentChunks: [],
       receivedChunks: [],
       mode: 'forward',
+      hasPendingRequest: false,
       closeSockets() {
         clientSocket.destroy();
         serverSocket.destroy();
@@ -48,7 +53,9 @@ export async function startTcpProxy(serverUrl: string): Promise<TcpProxy> {
 
     clientSocket.on('data', (chunk) => {
       connection.sentChunks.push(chunk);
-      if (droppedReplyPattern?.test(chunk.toString('latin1'))) {
+      const text = chunk.toString('latin1');
+      if (REQUEST_LINE.test(text)) connection.hasPendingRequest = true;
+      if (droppedReplyPattern?.test(text)) {
         droppedReplyPattern = null;
         connection.mode = 'closeAtReply';
       }
@@ -56,8 +63,12 @@ export async function startTcpProxy(serverUrl: string): Promise<TcpProxy> {
     });
     serverSocket.on('data', (chunk) => {
       connection.receivedChunks.push(chunk);
+      connection.hasPendingRequest = false;
       if (connection.mode === 'closeAtReply') connection.closeSockets();
       if (connection.mode === 'forward') clientSocket.write(chunk);
+    });
+    serverSocket.on('close', () => {
+      connection.hasPendingRequest = false;
     });
     clientSocket.on('end', () => serverSocket.end()).on('error', connection.closeSockets);
     serverSocket.on('end', () => clientSocket.end()).on('error', connection.closeSockets);
@@ -86,6 +97,7 @@ export async function startTcpProxy(serverUrl: string): Promise<TcpProxy> {
     dropNextReply(requestPattern) {
       droppedReplyPattern = requestPattern;
     },
+    hasPendingRequest: () => connections.some(({ hasPendingRequest }) => hasPendingRequest),
     readTraffic: () =>
       connections.flatMap(({ sentChunks, receivedChunks }) => [
         unmaskClientStream(Buffer.concat(sentChunks)),

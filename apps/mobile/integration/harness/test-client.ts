@@ -15,6 +15,9 @@ import { readStoredKeys } from './stored-keys';
 import type { TcpProxy } from './tcp-proxy';
 import { waitUntil } from './wait-until';
 
+// A request on a new connection reaches the proxy within this many turns of the event loop.
+const IDLE_POLL_COUNT = 5;
+
 export interface TestClientOptions extends Omit<
   FakeAdapterOptions,
   'serverUrl' | 'storage' | 'clock'
@@ -149,6 +152,20 @@ export class TestClient {
 
   async waitUntilConnected(): Promise<void> {
     await waitUntil(() => this.services.connection.store.getState().status === 'connected');
+  }
+
+  /** Resolves when the app has had no request pending and used no storage for several polls. */
+  async waitUntilIdle(): Promise<void> {
+    const { operations } = this.adapters.faults;
+    let previousOperationCount = operations.length;
+    let idlePollCount = 0;
+    await waitUntil(() => {
+      const isIdle =
+        operations.length === previousOperationCount && !this.network.hasPendingRequest();
+      previousOperationCount = operations.length;
+      idlePollCount = isIdle ? idlePollCount + 1 : 0;
+      return idlePollCount === IDLE_POLL_COUNT;
+    });
   }
 
   /** The phone stays offline across launches. */

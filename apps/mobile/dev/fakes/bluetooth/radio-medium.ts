@@ -14,18 +14,24 @@ export interface RadioMedium {
   onSignal: (listener: (signal: RadioSignal) => void) => void;
 }
 
+interface ProcessMedium extends RadioMedium {
+  /** Stops receiving, so that the phone can be garbage-collected. */
+  dispose: () => void;
+}
+
 const processEvents = createNanoEvents<{
   signal: (signal: RadioSignal, source: RadioMedium) => void;
 }>();
 
 /** Connects the phones of one process. */
-export function createProcessMedium(): RadioMedium {
-  const medium: RadioMedium = {
+export function createProcessMedium(): ProcessMedium {
+  const listeners: ((signal: RadioSignal) => void)[] = [];
+  const medium: ProcessMedium = {
     sendSignal: (signal) => queueMicrotask(() => processEvents.emit('signal', signal, medium)),
-    onSignal: (listener) =>
-      processEvents.on('signal', (signal, source) => {
-        if (source !== medium) listener(signal);
-      }),
+    onSignal: (listener) => listeners.push(listener),
+    dispose: processEvents.on('signal', (signal, source) => {
+      if (source !== medium) for (const listener of listeners) listener(signal);
+    }),
   };
   return medium;
 }
