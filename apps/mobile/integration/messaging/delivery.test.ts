@@ -1,6 +1,8 @@
 import { ACK_TIMEOUT_MS, DAY_MS, type Envelope } from '@alcove/protocol';
-import { describe, expect, it } from 'vitest';
+import { assert, describe, expect, it, vi } from 'vitest';
+import { accounts, devices } from '../../src/database/schema/devices';
 import { enqueueReceipt } from '../../src/delivery/receipts';
+import { listDevices } from '../../src/devices/device-lists';
 import { setUpHarness, waitUntil } from '../harness';
 import {
   addMutualContacts,
@@ -93,6 +95,32 @@ describe('delivery', () => {
     await deliverText(thirdParty, sender, 'after the receipt');
 
     expect(await listMessages(sender, recipient.accountId)).toMatchObject([{ status: 'sent' }]);
+  });
+
+  it('runs no transaction for each device that waits for another transport', async () => {
+    const waitingDeviceCount = 50;
+    const [sender, recipient] = await createContactPair(harness);
+    const { database, outbox } = sender.services;
+    await database.runTransaction(async (transaction) => {
+      const accountId = 'a'.repeat(32);
+      const [template] = await listDevices(transaction, recipient.accountId);
+      assert(template);
+      await transaction.insert(accounts).values({ id: accountId, isDeviceListCurrent: true });
+      for (let index = 0; index < waitingDeviceCount; index++) {
+        await transaction.insert(devices).values({ ...template, accountId, id: String(index) });
+        await outbox.enqueuePayload(transaction, {
+          to: { deviceId: String(index) },
+          type: 'message',
+          route: { transport: 'bluetooth' },
+          payload: { kind: 'sessionReset' },
+        });
+      }
+    });
+    const runTransaction = vi.spyOn(database, 'runTransaction');
+
+    await deliverText(sender, recipient, 'hello');
+
+    expect(runTransaction.mock.calls.length).toBeLessThan(waitingDeviceCount);
   });
 
   it('fails a message that has no receipt after 30 days', async () => {

@@ -1,4 +1,4 @@
-import { and, asc, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, asc, eq, exists, gt, inArray, lte, sql } from 'drizzle-orm';
 import type { Reader } from '../database/database';
 import { defineStatement } from '../database/prepared-statement';
 import {
@@ -7,10 +7,10 @@ import {
   type OutboxEntry,
   type OutboxPayload,
 } from '../database/schema/delivery';
-import type { Device } from '../database/schema/devices';
+import { devices, type Device } from '../database/schema/devices';
 import { findDevice } from '../devices/device-lists';
 import { listUnacceptedFingerprints, readTrust } from '../devices/trust';
-import type { TransportKind } from './transport';
+import type { Transport, TransportKind } from './transport';
 
 /** A literal, because SQLite picks a partial index when it prepares the statement. */
 const IS_UNSENT = sql`${outboxEntries.isSent} = 0`;
@@ -46,12 +46,46 @@ const selectFirstEntry = defineStatement((reader) =>
     .limit(1),
 );
 
-export async function listQueuedDeviceIds(reader: Reader): Promise<string[]> {
-  const rows = await reader
-    .selectDistinct({ deviceId: outboxEntries.deviceId })
+const selectQueuedDevices = defineStatement((reader) =>
+  reader.selectDistinct({ id: outboxEntries.deviceId }).from(outboxEntries).where(IS_UNSENT),
+);
+
+const selectDevicesByTransport = defineStatement((reader) => {
+  const deviceIds = sql`(select value from json_each(${sql.placeholder('deviceIdsJson')}))`;
+  const entries = reader
+    .select({ id: outboxEntries.id })
     .from(outboxEntries)
-    .where(IS_UNSENT);
-  return rows.map(({ deviceId }) => deviceId);
+    .innerJoin(outboxPayloads, eq(outboxPayloads.id, outboxEntries.payloadId))
+    .where(
+      and(
+        eq(outboxEntries.deviceId, devices.id),
+        IS_UNSENT,
+        eq(outboxPayloads.transport, sql.placeholder('transport')),
+      ),
+    );
+  return reader
+    .select({ id: devices.id })
+    .from(devices)
+    .where(and(inArray(devices.id, deviceIds), exists(entries)));
+});
+
+export async function listQueuedDeviceIds(reader: Reader): Promise<string[]> {
+  return (await selectQueuedDevices(reader).all()).map(({ id }) => id);
+}
+
+/** Lists the devices that `transport` can reach and has an unsent entry for. */
+export async function listSendableDeviceIds(
+  reader: Reader,
+  transport: Transport,
+): Promise<string[]> {
+  // Filtering first keeps an idle transport from reading the other one's whole backlog.
+  const reachableIds = (await listQueuedDeviceIds(reader)).filter(transport.isReachable);
+  if (reachableIds.length === 0) return [];
+  const rows = await selectDevicesByTransport(reader).all({
+    deviceIdsJson: JSON.stringify(reachableIds),
+    transport: transport.kind,
+  });
+  return rows.map(({ id }) => id);
 }
 
 /** Finds the entry that `transport` may send to a device next. Held entries are passed over. */

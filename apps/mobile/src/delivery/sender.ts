@@ -7,7 +7,7 @@ import type { Diagnostics } from '../diagnostics/diagnostics';
 import type { Clock } from '../platform/clock';
 import { createBackgroundJob, type BackgroundJob } from '../scheduling/background-job';
 import type { SessionService } from '../sessions/session-service';
-import { findQueueHead, listQueuedDeviceIds, type QueueHead } from './device-queue';
+import { findQueueHead, listSendableDeviceIds, type QueueHead } from './device-queue';
 import type { Outbox } from './outbox';
 import type { Ack } from './outbox-replies';
 import type { Transport } from './transport';
@@ -40,8 +40,8 @@ export function createSender(
   const queueJobs = new Map<string, BackgroundJob>();
 
   async function startQueues(): Promise<void> {
-    const deviceIds = await database.runQuery(listQueuedDeviceIds);
-    for (const deviceId of deviceIds.filter(transport.isReachable)) {
+    const deviceIds = await database.runQuery((reader) => listSendableDeviceIds(reader, transport));
+    for (const deviceId of deviceIds) {
       const job =
         queueJobs.get(deviceId) ??
         createBackgroundJob({ ...jobOptions, run: () => drainQueue(deviceId) });
