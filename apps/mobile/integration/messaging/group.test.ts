@@ -62,6 +62,17 @@ describe('a group message', () => {
     expect(await doesTextReachMember(groupId)).toBe(true);
   });
 
+  it('is refused from a sender who is not a member', async () => {
+    const { conversations, database } = member.services;
+    const memberIds = [member.accountId, 'a'.repeat(32), 'b'.repeat(32)].sort();
+
+    const conversation = await database.runTransaction((transaction) =>
+      conversations.resolveConversation(transaction, memberIds, sender.accountId),
+    );
+
+    expect(conversation).toBeUndefined();
+  });
+
   it('is not sent to a blocked member', async () => {
     const { groupId, thirdMemberId } = await createGroup();
     await sender.services.contacts.setBlocked(thirdMemberId, true);
