@@ -6,6 +6,14 @@ import type { Call } from '../../src/features/calls/machine/call';
 import type { TestClient } from '../harness/test-client';
 import { waitUntil } from '../harness/wait-until';
 
+/** One process runs every session handshake and key exchange of a mesh of 8. */
+export const MESH_TIMEOUT_MS = 90_000;
+
+/** Returns the offerer first. */
+export function sortByDeviceId(first: TestClient, second: TestClient): [TestClient, TestClient] {
+  return first.deviceId < second.deviceId ? [first, second] : [second, first];
+}
+
 export function getCall(client: TestClient): Call | null {
   return client.services.calls.store.getState().call;
 }
@@ -51,7 +59,7 @@ export async function waitForMesh(clients: TestClient[]): Promise<void> {
     await waitUntil(() => {
       const connectedPeers = getCall(client)?.peers.filter(({ status }) => status === 'connected');
       return connectedPeers?.length === peerCount && countAudiblePeers(client) === peerCount;
-    });
+    }, MESH_TIMEOUT_MS);
   }
 }
 
@@ -65,7 +73,7 @@ export async function connectCall(
   await waitForMesh([caller, ...callees]);
 }
 
-export async function listRecords(client: TestClient): Promise<CallRecord[]> {
+async function listRecords(client: TestClient): Promise<CallRecord[]> {
   const entries = await client.services.calls.watchHistory(100).getValue();
   return entries.map(({ record }) => record);
 }

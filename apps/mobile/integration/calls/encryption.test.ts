@@ -9,6 +9,7 @@ import {
   getCall,
   getLatestConnection,
   listConnections,
+  sortByDeviceId,
   startCall,
 } from './call-steps';
 import { resetCalls, waitUntilDelivered } from './reset-calls';
@@ -52,8 +53,7 @@ async function expectEncryptionFailure(verifier: TestClient): Promise<void> {
 }
 
 beforeAll(async () => {
-  const [first, second] = await harness.createContactPair();
-  [offerer, answerer] = first.deviceId < second.deviceId ? [first, second] : [second, first];
+  [offerer, answerer] = sortByDeviceId(...(await harness.createContactPair()));
 });
 
 afterEach(async () => {

@@ -10,6 +10,8 @@ import {
   getCall,
   listConnections,
   listEndReasons,
+  MESH_TIMEOUT_MS,
+  sortByDeviceId,
   startCall,
   waitForMesh,
   waitUntilRinging,
@@ -32,27 +34,31 @@ beforeAll(async () => {
 
 afterEach(() => resetCalls(harness, [caller, first, second]));
 
-it('connects all 28 pairs of 8 participants, and refuses a ninth', async () => {
-  const ninth = await harness.createTestClient();
-  const invitees = [first, second];
-  while (invitees.length < MAX_CALL_PARTICIPANT_COUNT - 1)
-    invitees.push(await harness.createTestClient());
-  const participants = [caller, ...invitees];
-  await startCall(caller, [...invitees, ninth]);
-  await waitUntilRinging(ninth);
-  await ninth.goOffline();
+it(
+  'connects all 28 pairs of 8 participants, and refuses a ninth',
+  { timeout: 2 * MESH_TIMEOUT_MS },
+  async () => {
+    const ninth = await harness.createTestClient();
+    const invitees = [first, second];
+    while (invitees.length < MAX_CALL_PARTICIPANT_COUNT - 1)
+      invitees.push(await harness.createTestClient());
+    const participants = [caller, ...invitees];
+    await startCall(caller, [...invitees, ninth]);
+    await waitUntilRinging(ninth);
+    await ninth.goOffline();
 
-  await Promise.all([...invitees, ninth].map(answerCall));
-  await waitForMesh(participants);
-  await ninth.goOnline();
-  await waitUntilDelivered(harness, [ninth, caller]);
+    await Promise.all([...invitees, ninth].map(answerCall));
+    await waitForMesh(participants);
+    await ninth.goOnline();
+    await waitUntilDelivered(harness, [ninth, caller]);
 
-  const sendKeys = participants.flatMap(listConnections).map(({ keys }) => String(keys?.sendKey));
-  expect(new Set(sendKeys).size).toBe(2 * 28);
-  expect(getCall(caller)?.peers).toHaveLength(7);
-  expect(getCall(ninth)?.endReason).toBe('full');
-  expect(listConnections(ninth)).toEqual([]);
-});
+    const sendKeys = participants.flatMap(listConnections).map(({ keys }) => String(keys?.sendKey));
+    expect(new Set(sendKeys).size).toBe(2 * 28);
+    expect(getCall(caller)?.peers).toHaveLength(7);
+    expect(getCall(ninth)?.endReason).toBe('full');
+    expect(listConnections(ninth)).toEqual([]);
+  },
+);
 
 it('goes on between two when the caller leaves', async () => {
   await connectCall(caller, [first, second]);
@@ -76,7 +82,7 @@ it('ends the open invitations when the caller leaves', async () => {
 });
 
 it('holds an offer and its candidates until the roster arrives', async () => {
-  const [offerer, answerer] = first.deviceId < second.deviceId ? [first, second] : [second, first];
+  const [offerer, answerer] = sortByDeviceId(first, second);
   const { calls, database } = answerer.services;
   const { handlePayload } = calls;
   const heldRosters: Parameters<typeof handlePayload>[] = [];

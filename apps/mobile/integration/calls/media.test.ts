@@ -9,6 +9,7 @@ import {
   getCall,
   getLatestConnection,
   listConnections,
+  sortByDeviceId,
   startCall,
   waitForMesh,
 } from './call-steps';
@@ -23,8 +24,7 @@ function getPeerMedia(client: TestClient, peer: TestClient) {
 }
 
 beforeAll(async () => {
-  const [first, second] = await harness.createContactPair();
-  [offerer, answerer] = first.deviceId < second.deviceId ? [first, second] : [second, first];
+  [offerer, answerer] = sortByDeviceId(...(await harness.createContactPair()));
 });
 
 afterEach(async () => {

@@ -33,6 +33,14 @@ afterEach(async () => {
 });
 
 describe('a ringing call', () => {
+  it('starts while the socket is still connecting', async () => {
+    await caller.goOffline();
+
+    const [, refusal] = await Promise.all([caller.goOnline(), startCall(caller, [callee])]);
+
+    expect(refusal).toBeNull();
+  });
+
   it('captures nothing and opens no connection before it is accepted', async () => {
     await startCall(caller, [callee], 'video');
     await waitUntilRinging(callee);

@@ -21,6 +21,7 @@ import {
 import type { CallStore } from './call-store';
 import { hasUserJoined, type CallSetup } from './machine/call';
 import type { CallEvent } from './machine/call-machine';
+import { waitForConnection } from './wait-for-connection';
 
 const PERMISSIONS_BY_TYPE: Record<CallType, CapturePermission[]> = {
   voice: ['microphone'],
@@ -107,7 +108,7 @@ export function createCallActions(dependencies: ActionDependencies): CallActions
   }
 
   async function startCall(request: CallRequest): Promise<CallRefusal | null> {
-    if (connection.store.getState().status !== 'connected') return { reason: 'offline' };
+    if (!(await waitForConnection(connection, clock))) return { reason: 'offline' };
     const members = await readMembers(request.accountIds.map((accountId) => ({ accountId })));
     const refusal = await findRefusal(members, request.type);
     if (refusal) return refusal;

@@ -2,7 +2,7 @@ import { findByAccount } from './call-members';
 import type { CallState } from './call-store';
 import { isPeerActive } from './machine/call';
 
-export interface CallProtection {
+interface CallProtection {
   /** A pair is connected, and every pair has verified its MAC and has frame encryption on. */
   pqConfirmed: boolean;
   /** A pair is connected, and every peer's MAC has verified under a key that the user verified. */

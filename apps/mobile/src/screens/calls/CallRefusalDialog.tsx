@@ -51,7 +51,8 @@ export function CallRefusalDialog({ refusal, onRetry, onClose }: RefusedAction):
         break;
       case 'unreachable':
       case 'leftGroup':
-        return onClose();
+        onClose();
+        return;
     }
     onRetry();
   }

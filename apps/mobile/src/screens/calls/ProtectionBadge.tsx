@@ -9,11 +9,11 @@ const TITLE = 'Protected call';
 const SECTIONS = [
   {
     heading: 'Identity confirmed',
-    text: 'Every phone in this call proved that it holds a key you verified in person.',
+    text: 'Every phone you’re connected to proved that it holds a key you verified in person.',
   },
   {
     heading: 'Double post-quantum protection',
-    text: 'One post-quantum exchange made keys for this call alone, and a second checked who is on it. A recording stays private even from a future quantum computer.',
+    text: 'One post-quantum exchange made keys for this call alone, and a second checked who is on it. Both are designed to resist future quantum computers.',
   },
   {
     heading: 'Your chat too',

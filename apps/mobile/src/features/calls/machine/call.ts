@@ -1,7 +1,7 @@
 import type { CallDescription, CallParticipant, CallSignalOf } from '@alcove/protocol';
 import type { CallEndReason } from '../../../database/schema/calls';
 
-export type CallPhase =
+type CallPhase =
   /** The invitation's timestamp is not recent, so the caller was asked whether it still holds. */
   | 'probing'
   /** The invitation has arrived, and the phone is about to ring. */
@@ -50,7 +50,7 @@ export interface Call extends CallSetup {
   endReason: CallEndReason | null;
 }
 
-export type CallStatus = 'calling' | 'connecting' | 'active' | 'reconnecting';
+type CallStatus = 'calling' | 'connecting' | 'active' | 'reconnecting';
 
 export function createCall(setup: CallSetup, phase: CallPhase, deadline: number): Call {
   const initialState = { invitedIds: [], rosterVersion: 0, peers: [] };

@@ -4,7 +4,7 @@ import type { LoadIceServers } from './ice-servers';
 import type { SendSignal } from './signal-sender';
 
 /** Finds a new network route for a link, which keeps its keys. Only the offerer makes offers. */
-export interface IceRestart {
+interface IceRestart {
   requestRestart: () => Promise<void>;
   handleSignal: (
     signal: CallSignalOf<'restartRequest' | 'restartOffer' | 'restartAnswer'>,

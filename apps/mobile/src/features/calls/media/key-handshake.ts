@@ -21,7 +21,7 @@ type HandshakeState =
   | { expectedKind: 'confirm'; pendingAnswer: PendingCallAnswer };
 
 /** Runs one pair's key exchange, once, together with the first SDP negotiation. */
-export interface KeyHandshake {
+interface KeyHandshake {
   sendOffer: () => Promise<void>;
   /** Resolves with the chat key once the peer's MAC has verified and frame encryption is on. */
   handleSignal: (signal: CallSignalOf<'offer' | 'answer' | 'confirm'>) => Promise<ChatKey | null>;

@@ -4,7 +4,7 @@ import type { Clock } from '../../../platform/clock';
 const MAX_BATCH_COUNT_PER_DEVICE = 32;
 
 /** Holds the signals of a device that has no link yet, as when its offer overtakes the roster. */
-export interface SignalBuffer {
+interface SignalBuffer {
   addSignals: (deviceId: string, signals: LinkSignal[]) => void;
   takeSignals: (deviceId: string) => LinkSignal[];
 }

@@ -3,9 +3,12 @@ import { MAX_LINK_SIGNAL_BATCH_SIZE, type LinkSignal } from '@alcove/protocol';
 import { chunk } from 'es-toolkit/array';
 import type { Database, Transaction } from '../../../database/database';
 import type { Outbox } from '../../../delivery/outbox';
-import type { Clock } from '../../../platform/clock';
+import type { CancelTimer, Clock } from '../../../platform/clock';
 import { storeChatKey } from '../../../sessions/chat-keys';
 import { enqueueCallPayload } from '../enqueue-call-payload';
+
+/** How long a candidate waits for more candidates, or for another signal to travel with. */
+const CANDIDATE_DELAY_MS = 150;
 
 /** `chatKey` is stored in the transaction that queues `signal`. */
 export type SendSignal = (signal: LinkSignal, chatKey?: ChatKey) => void;
@@ -32,6 +35,7 @@ export function createSignalSender(
 ): SendSignal {
   const unsentSignals: LinkSignal[] = [];
   const unstoredKeys: ChatKey[] = [];
+  let cancelTimer: CancelTimer | undefined;
 
   async function writeBatch(transaction: Transaction): Promise<void> {
     const batches = chunk(unsentSignals.splice(0), MAX_LINK_SIGNAL_BATCH_SIZE);
@@ -44,14 +48,21 @@ export function createSignalSender(
     }
   }
 
-  async function flushSignals(): Promise<void> {
-    await clock.yieldToEventLoop();
-    await database.runTransaction(writeBatch);
+  function flushSignals(): void {
+    cancelTimer?.();
+    clock
+      .yieldToEventLoop()
+      .then(() => database.runTransaction(writeBatch))
+      .catch(onError);
   }
 
   return (signal, chatKey) => {
     if (chatKey) unstoredKeys.push(chatKey);
     unsentSignals.push(signal);
-    if (unsentSignals.length === 1) flushSignals().catch(onError);
+    if (signal.kind !== 'candidate') {
+      flushSignals();
+    } else if (unsentSignals.length === 1) {
+      cancelTimer = clock.startTimer(CANDIDATE_DELAY_MS, flushSignals);
+    }
   };
 }
