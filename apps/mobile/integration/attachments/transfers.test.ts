@@ -175,6 +175,16 @@ describe('in Bluetooth only mode', () => {
     await expectDelivery(draft);
   });
 
+  it('asks before uploading a file that was queued in another mode', async () => {
+    await sender.goOffline();
+    const draft = await sendFile(sender, recipient);
+
+    await selectBluetoothOnly(sender);
+
+    await waitForBlob(sender, draft, 'stored');
+    expect(await getLastMessage(sender, recipient)).toMatchObject({ status: 'awaitingChoice' });
+  });
+
   it('downloads nothing without a tap', async () => {
     await selectBluetoothOnly(recipient);
     const requestCount = recipient.adapters.transferLibrary.countRequests();

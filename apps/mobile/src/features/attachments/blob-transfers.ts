@@ -15,7 +15,7 @@ export interface TransferDependencies extends FileDependencies {
   blobClient: BlobClient;
   blobStore: BlobStore;
   database: Database;
-  messaging: Pick<MessagingService, 'completeUpload' | 'failUpload'>;
+  messaging: Pick<MessagingService, 'completeUpload' | 'failUpload' | 'holdUpload'>;
 }
 
 interface TransferOptions {
@@ -48,6 +48,17 @@ export function endUpload(
     if (!blob?.messageSequence) return;
     if (failureReason) await messaging.failUpload(transaction, blob.messageSequence, failureReason);
     else await messaging.completeUpload(transaction, blob.messageSequence);
+  });
+}
+
+/** Takes an upload out of its queue until the user agrees to send it over the internet. */
+export function holdUpload(
+  { database, messaging }: TransferDependencies,
+  id: string,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const blob = await changeBlobState(transaction, id, { from: ['uploading'], to: 'stored' });
+    if (blob?.messageSequence) await messaging.holdUpload(transaction, blob.messageSequence);
   });
 }
 

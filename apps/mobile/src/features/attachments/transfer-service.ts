@@ -1,10 +1,11 @@
 import { getEncryptedFileSize } from '@alcove/crypto';
 import { MAX_AUTOMATIC_DOWNLOAD_BYTES } from '@alcove/protocol';
-import { and, eq, gt, isNotNull, not, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, not, or, type SQL } from 'drizzle-orm';
 import { omit } from 'es-toolkit/object';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RelayConnection } from '../../api/relay-connection';
 import { blobs, type BlobRow } from '../../database/schema/blobs';
+import { recordFailure } from '../../diagnostics/record-failure';
 import type { Clock } from '../../platform/clock';
 import type { SettingsService } from '../settings/settings-service';
 import { changeBlobState } from './blob-rows';
@@ -13,6 +14,7 @@ import {
   endDownload,
   endUpload,
   failTransfer,
+  holdUpload,
   uploadBlob,
   type TransferDependencies,
 } from './blob-transfers';
@@ -40,7 +42,7 @@ interface Dependencies extends TransferDependencies {
 }
 
 export function createTransferService(dependencies: Dependencies): TransferService {
-  const { blobStore, connection, database, settings } = dependencies;
+  const { blobStore, connection, database, diagnostics, settings } = dependencies;
   const store = createStore<Record<string, number>>(() => ({}));
   const isConnected = (): boolean => connection.store.getState().status === 'connected';
   const canTransferAvatars = (): boolean =>
@@ -56,7 +58,11 @@ export function createTransferService(dependencies: Dependencies): TransferServi
   ];
   const subscriptions = [
     connection.store.subscribe(resumeQueues),
-    settings.store.subscribe(resumeQueues),
+    settings.store.subscribe(({ transportMode }, previousSettings) => {
+      if (transportMode === previousSettings.transportMode) return;
+      if (transportMode !== 'bluetoothOnly') resumeQueues();
+      else void recordFailure(diagnostics, 'blobs.holdTransfers', holdTransfers());
+    }),
   ];
   blobStore.onBeforeDelete(abortTransfer);
 
@@ -83,6 +89,17 @@ export function createTransferService(dependencies: Dependencies): TransferServi
 
   function resumeQueues(): void {
     if (isConnected()) for (const queue of queues) queue.resumeQueue();
+  }
+
+  /** Makes the attachments that were queued under another transport mode wait for the user. */
+  async function holdTransfers(): Promise<void> {
+    const isQueued = and(IS_ATTACHMENT, or(IS_UPLOAD, IS_DOWNLOAD));
+    const rows = await database.runQuery((reader) => reader.select().from(blobs).where(isQueued));
+    for (const { id } of rows) {
+      await holdUpload(dependencies, id);
+      await endDownload(dependencies, id, 'remote');
+    }
+    for (const { id } of rows) await abortTransfer(id);
   }
 
   async function abortTransfer(blobId: string): Promise<void> {

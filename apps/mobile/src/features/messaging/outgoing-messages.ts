@@ -25,6 +25,8 @@ export interface OutgoingMessages {
   /** Reports a message that may now upload its blob. It is not queued until `completeUpload`. */
   onUploadDue: (listener: TransactionListener<ChatMessage>) => void;
   completeUpload: (transaction: Transaction, sequence: number) => Promise<void>;
+  /** Asks "Send over internet?" for a message whose upload was withdrawn. */
+  holdUpload: (transaction: Transaction, sequence: number) => Promise<void>;
   failUpload: (
     transaction: Transaction,
     sequence: number,
@@ -55,9 +57,7 @@ export function createOutgoingMessages(dependencies: OutgoingDependencies): Outg
     if (!('file' in message.content)) return enqueueMessage(transaction, message, route);
 
     // A blob needs the internet, so an attachment takes the route's fallback at once.
-    if (route.fallback === 'askUser') {
-      return updateMessage(transaction, message.sequence, { status: 'awaitingChoice' });
-    }
+    if (route.fallback === 'askUser') return markAwaitingChoice(transaction, message.sequence);
     await markQueued(transaction, message.sequence, INTERNET_ROUTE);
     await uploadDue.emitEvent(transaction, message);
   }
@@ -116,9 +116,14 @@ export function createOutgoingMessages(dependencies: OutgoingDependencies): Outg
       const message = await findOutgoingMessage(transaction, eq(messages.sequence, sequence));
       if (message) await enqueueMessage(transaction, message, INTERNET_ROUTE);
     },
+    holdUpload: markAwaitingChoice,
     failUpload: (transaction, sequence, failureReason) =>
       updateMessage(transaction, sequence, { status: 'failed', failureReason }),
   };
+}
+
+function markAwaitingChoice(transaction: Transaction, sequence: number): Promise<void> {
+  return updateMessage(transaction, sequence, { status: 'awaitingChoice' });
 }
 
 function markQueued(
