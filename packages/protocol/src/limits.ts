@@ -37,7 +37,6 @@ export const MAX_STORED_ONE_TIME_PREKEYS = 100;
 
 // Sessions
 export const MAX_SESSIONS_PER_DEVICE = 5;
-export const UNANSWERED_SESSION_TTL_MS = 7 * DAY_MS;
 export const SESSION_RECOVERY_INTERVAL_MS = 60 * MINUTE_MS;
 export const CHAT_KEY_RETENTION_MS = 30 * DAY_MS;
 

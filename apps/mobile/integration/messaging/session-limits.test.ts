@@ -1,8 +1,4 @@
-import {
-  MAX_SESSIONS_PER_DEVICE,
-  UNANSWERED_SESSION_TTL_MS,
-  type Envelope,
-} from '@alcove/protocol';
+import { MAX_SESSIONS_PER_DEVICE, DAY_MS, type Envelope } from '@alcove/protocol';
 import { assert, beforeAll, expect, it } from 'vitest';
 import { findDevice } from '../../src/devices/device-lists';
 import { setUpHarness, type TestClient } from '../harness';
@@ -67,7 +63,7 @@ it('keeps at most 5 sessions for a device', async () => {
 it('needs a new session after 7 days without a reply', async () => {
   await startSession();
 
-  initiator.clock.simulateSleep(UNANSWERED_SESSION_TTL_MS);
+  initiator.clock.simulateSleep(7 * DAY_MS);
 
   expect(await encryptEnvelope()).toBeUndefined();
 });
