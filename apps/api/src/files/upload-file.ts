@@ -7,7 +7,7 @@ import {
   MIN_BLOB_QUOTA_COST_BYTES,
   UPLOAD_TIMEOUT_MS,
 } from '@alcove/protocol';
-import { and, eq, gt, isNull, sql, sum } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, sql, sum } from 'drizzle-orm';
 import { runTransaction, type Queryable } from '../db/database';
 import { accounts, files } from '../db/schema';
 import { RequestError } from '../request-error';
@@ -78,7 +78,15 @@ async function completeUpload(
   return true;
 }
 
-/** Stores `content` once under `upload.id`. Repeating a finished upload changes nothing. */
+/** A retried message repeats its upload, and its blob must last as long as its new envelope. */
+async function renewExpiry(database: Queryable, id: string, now: number): Promise<void> {
+  await database
+    .update(files)
+    .set({ expiresAt: now + BLOB_TTL_MS })
+    .where(and(eq(files.id, id), files.isComplete, isNotNull(files.expiresAt)));
+}
+
+/** Stores `content` once under `upload.id`. Repeating a finished upload only renews its expiry. */
 export async function uploadFile(
   services: Services<'database' | 'clock' | 'blobStorage' | 'fileQuotaBytes'>,
   upload: Upload,
@@ -91,7 +99,7 @@ export async function uploadFile(
     const message = `body must be at most ${maxSizeBytes} bytes, received ${sizeBytes}`;
     throw new RequestError('payloadTooLarge', message);
   }
-  if (await isAlreadyUploaded(database, upload)) return;
+  if (await isAlreadyUploaded(database, upload)) return renewExpiry(database, id, clock.getTime());
 
   // The incomplete row reserves the quota, and expires with its blob if this process ends.
   const blobName = randomUUID();

@@ -113,6 +113,25 @@ describe('PUT and GET /files/:id', () => {
     expect(existsSync(blobPath)).toBe(false);
   });
 
+  it('counts the 30 days from a repeated upload', async ({ server, device }) => {
+    const { id } = await uploadBlob(device);
+    await server.clock.advanceTime(BLOB_TTL_MS / 2);
+
+    await device.sendRequest(`PUT /files/${id}`, CONTENT);
+    await server.clock.advanceTime(BLOB_TTL_MS / 2);
+
+    expect((await device.sendRequest(`GET /files/${id}`)).status).toBe(200);
+  });
+
+  it('sets no expiry on an avatar whose upload is repeated', async ({ server, device }) => {
+    const { id } = await uploadBlob(device, { query: '?purpose=avatar' });
+
+    await device.sendRequest(`PUT /files/${id}?purpose=avatar`, CONTENT);
+    await server.clock.advanceTime(BLOB_TTL_MS);
+
+    expect((await device.sendRequest(`GET /files/${id}`)).status).toBe(200);
+  });
+
   it('keeps only the current avatar past 30 days', async ({ server, device }) => {
     const previous = await uploadBlob(device, { query: '?purpose=avatar' });
     const current = await uploadBlob(device, { query: '?purpose=avatar' });
