@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
+const MAX_WORKER_COUNT = 4;
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
@@ -37,21 +39,32 @@ export const LAUNCH_OPTIONS = {
   ],
 };
 
+const V8_FLAGS = [
+  // A window reuses the app's compiled code at its next page load.
+  '--no-script-streaming',
+  '--no-flush-bytecode',
+  // A page lives for seconds, so the top compiler tiers cost more than they save.
+  '--no-turbofan',
+  '--no-wasm-tier-up',
+  '--no-wasm-dynamic-tiering',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   globalSetup: './e2e/support/serve-preview.ts',
   forbidOnly: true,
-  workers: 1,
+  fullyParallel: true,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 90_000,
   expect: { timeout: 20_000, toPass: { timeout: 20_000 } },
   reporter: 'list',
   use: {
-    viewport: { width: 390, height: 844 },
-    locale: 'en-US',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: LAUNCH_OPTIONS,
+    launchOptions: {
+      ...LAUNCH_OPTIONS,
+      args: [...LAUNCH_OPTIONS.args, `--js-flags=${V8_FLAGS.join(' ')}`],
+    },
   },
 });

@@ -1,7 +1,7 @@
 import { connectCall, getProtectionBadge, waitUntilConnected } from './support/call-flows';
 import { verifyInPerson } from './support/contact-flows';
 import { expect, test } from './support/fixtures';
-import { addContact, completeSignUp, connectUsers, getMessage, pressButton } from './support/flows';
+import { completeSignUp, connectUsers, getMessage, pressButton, startChat } from './support/flows';
 
 test("the call screens follow a contact's verification", async ({ signUp, server }) => {
   const [user, contact] = await Promise.all([signUp('User'), signUp('Colleague')]);
@@ -39,7 +39,7 @@ test("the call screens follow a contact's verification", async ({ signUp, server
     await contact.reinstallApp();
     await completeSignUp(contact, server);
     await pressButton(contact, 'Not now');
-    await addContact(contact, user);
+    await startChat(contact, user);
     await pressButton(contact, 'Voice call');
     await expect(user.page.getByText('Incoming voice call')).toBeVisible();
     await expect(getContactBadge('Key changed')).toBeVisible();

@@ -1,11 +1,11 @@
 import { connectCall, toggleControl } from './support/call-flows';
 import { expect, test } from './support/fixtures';
-import { addContact, pressButton } from './support/flows';
+import { pressButton, startChat } from './support/flows';
 import { installMediaProbes } from './support/media-probes';
 
 test('a video call carries audio and video both ways, and Mute silences it', async ({ signUp }) => {
   const [caller, callee] = await Promise.all([signUp('Caller'), signUp('Callee')]);
-  await addContact(caller, callee);
+  await startChat(caller, callee);
   const callerProbes = await installMediaProbes(caller.page);
   const calleeProbes = await installMediaProbes(callee.page);
   await callerProbes.playTone(400);
@@ -32,7 +32,7 @@ test('with a wrong media key nothing is heard or decoded, and the call ends', as
   signUp,
 }) => {
   const [caller, callee] = await Promise.all([signUp('Caller'), signUp('Callee')]);
-  await addContact(caller, callee);
+  await startChat(caller, callee);
   await (await installMediaProbes(caller.page)).playTone(400);
   const calleeProbes = await installMediaProbes(callee.page);
   await calleeProbes.corruptReceiveKey();

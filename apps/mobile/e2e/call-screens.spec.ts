@@ -1,17 +1,17 @@
 import { waitUntilConnected } from './support/call-flows';
 import { expect, test } from './support/fixtures';
 import {
-  addContact,
   connectUsers,
   getMessage,
   openTab,
   pressButton,
   sendText,
+  startChat,
 } from './support/flows';
 
 test('a call that does not happen says why', async ({ signUp }) => {
   const [caller, callee] = await Promise.all([signUp('Caller'), signUp('Callee')]);
-  await addContact(caller, callee);
+  await startChat(caller, callee);
 
   await test.step('denied microphone', async () => {
     await caller.runControl('setPermission', 'microphone', 'blocked');

@@ -3,7 +3,6 @@ import type { Locator } from '@playwright/test';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
-  addContact,
   completeSignUp,
   fillField,
   getMessage,
@@ -11,6 +10,7 @@ import {
   openTab,
   pressButton,
   sendText,
+  startChat,
   type User,
 } from './support/flows';
 
@@ -19,7 +19,7 @@ let recipient: User;
 
 test.beforeEach(async ({ signUp }) => {
   [sender, recipient] = await Promise.all([signUp('Sender'), signUp('Recipient')]);
-  await addContact(sender, recipient);
+  await startChat(sender, recipient);
 });
 
 function getStatusIcon(text: string, name: string): Locator {

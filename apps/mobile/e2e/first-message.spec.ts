@@ -1,12 +1,12 @@
 import { expect, test } from './support/fixtures';
-import { connectUsers, getMessage, openChat, sendText } from './support/flows';
+import { addContact, getMessage, openChat, sendText } from './support/flows';
 
 test('the recipient reads "hello", and the relay holds only ciphertext', async ({
   signUp,
   server,
 }) => {
   const [sender, recipient] = await Promise.all([signUp('Sender'), signUp('Recipient')]);
-  await connectUsers(sender, recipient);
+  await Promise.all([addContact(sender, recipient), addContact(recipient, sender)]);
   // The relay deletes an envelope on delivery, so it is inspected while the recipient is offline.
   await recipient.killApp();
 

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { addContact, getMessage, openTab, pressButton, sendText, type User } from './support/flows';
+import { getMessage, openTab, pressButton, sendText, startChat, type User } from './support/flows';
 import { installMediaProbes } from './support/media-probes';
 
 /** Returns a function that lists the tones that `user` hears. */
@@ -20,7 +20,7 @@ test('three people hear each other, and two go on when one leaves', async ({ sig
   const listSecondTones = await playTone(second, 1600);
 
   await test.step('start the call', async () => {
-    for (const invitee of [first, second]) await addContact(caller, invitee);
+    for (const invitee of [first, second]) await startChat(caller, invitee);
     await openTab(caller, 'Calls');
     await pressButton(caller, 'New group call');
     for (const name of ['First', 'Second'])

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { connectCall } from './support/call-flows';
 import { openContactDetails } from './support/contact-flows';
 import { expect, test } from './support/fixtures';
-import { addContact, completeSignUp, connectUsers, openTab, pressButton } from './support/flows';
+import { completeSignUp, connectUsers, openTab, pressButton, startChat } from './support/flows';
 import { installMediaProbes } from './support/media-probes';
 
 const CLIP_PATH = fileURLToPath(new URL('fixtures/speech.wav', import.meta.url));
@@ -43,7 +43,7 @@ test('sign-out erases a learned voice, and the next call starts learning', async
   await pressButton(listener, 'Done');
 
   await completeSignUp(listener, server);
-  await addContact(listener, speaker);
+  await startChat(listener, speaker);
   await connectCall(listener, speaker);
   await expect(listener.page.getByText('Voice check: learning')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
-import { addContact, completeSignUp, openTab, pressButton, sendText } from './support/flows';
+import { completeSignUp, openTab, pressButton, sendText, startChat } from './support/flows';
 
 const ACTIVE_DEVICES_SQL = 'select id from devices where removed_at is null';
 
@@ -39,7 +39,7 @@ test('sign-out erases the keys, and signing back in creates new ones', async ({
 
 test('an offline sign-out warns about unsent messages and still erases', async ({ signUp }) => {
   const [sender, recipient] = await Promise.all([signUp('Sender'), signUp('Recipient')]);
-  await addContact(sender, recipient);
+  await startChat(sender, recipient);
   await sender.runControl('setOnline', false);
   await sendText(sender, 'unsent');
 

@@ -4,7 +4,9 @@ import type { Settings } from '../../src/features/settings/settings-service';
 import type { AppStatus } from '../../src/platform/app-state';
 import type { ConnectionPolicy } from '../../src/platform/connection-policy';
 import type { PermissionName, PermissionStatus } from '../../src/platform/permissions';
+import { createAccountControls, type AccountControls } from './account-controls';
 import { setOnline } from './connectivity';
+import { createDevServerClient } from './dev-server-client';
 import type { DeviceOptions } from './device-options';
 import { createNfcControls, type NfcControls } from './nfc-controls';
 import { deleteAppStorage, type PreviewAdapters } from './preview-adapters';
@@ -14,7 +16,7 @@ import { createSystemControls, type SystemControls } from './system-controls';
  * What happens to a phone outside the app. The panel and the end-to-end tests call these through
  * `window.deviceControls`, so arguments and results must be serializable.
  */
-export interface DeviceControls extends NfcControls, SystemControls {
+export interface DeviceControls extends AccountControls, NfcControls, SystemControls {
   setOnline: (isOnline: boolean) => void;
   setBluetoothOn: (isOn: boolean) => void;
   setInBluetoothRange: (isInRange: boolean) => void;
@@ -44,6 +46,7 @@ export function createDeviceControls(
   lifecycle: Lifecycle,
 ): DeviceControls {
   return {
+    ...createAccountControls(lifecycle, createDevServerClient(options.serverUrl)),
     ...createNfcControls(adapters.nfc),
     ...createSystemControls(adapters),
     setOnline,

@@ -6,9 +6,10 @@ import { transformAsync, type ParserOptions } from '@babel/core';
 import workletsPackage from 'react-native-worklets/package.json' with { type: 'json' };
 import type { Plugin } from 'vite';
 
+// Reanimated's own modules run in a browser without the plugin. Its callers need their closures.
 const WORKLET_MODULE_PATHS = [
   /\/apps\/mobile\/src\/.+\.tsx?$/,
-  /\/(@gorhom\/bottom-sheet|react-native-(reanimated|gesture-handler|keyboard-controller|zoom-toolkit))\/.+\.js$/,
+  /\/(@gorhom\/bottom-sheet|react-native-(gesture-handler|keyboard-controller|zoom-toolkit))\/.+\.js$/,
 ];
 const WORKLET_USAGE = /['"]worklet['"]|from ['"]react-native-(reanimated|gesture-handler)['"]/;
 const PARSER_PLUGINS_BY_EXTENSION: Record<string, ParserOptions['plugins']> = {

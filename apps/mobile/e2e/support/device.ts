@@ -1,4 +1,4 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { DeviceControls } from '../../dev/preview/device-controls';
 import type { DeviceOptions } from '../../dev/preview/device-options';
 
@@ -16,19 +16,7 @@ export interface Device {
   reinstallApp: () => Promise<void>;
 }
 
-/** The pages of a context are tabs, and Chromium draws a background tab only once a second. */
-async function openWindow(context: BrowserContext): Promise<Page> {
-  const opener = await context.newPage();
-  const [popup] = await Promise.all([
-    opener.waitForEvent('popup'),
-    opener.evaluate(() => void window.open('', '', 'popup')),
-  ]);
-  await opener.close();
-  return popup;
-}
-
-export async function openDevice(context: BrowserContext, options: DeviceOptions): Promise<Device> {
-  const page = await openWindow(context);
+export async function openDevice(page: Page, options: DeviceOptions): Promise<Device> {
   const device: Device = {
     page,
     runControl: (name, ...parameters) =>

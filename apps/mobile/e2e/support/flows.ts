@@ -61,9 +61,20 @@ export async function addContact(device: Device, contact: User): Promise<void> {
   await expect(getComposer(device)).toBeVisible();
 }
 
+/** Has the result of `addContact`, and skips the New contact screen. */
+export async function startChat(device: Device, contact: User): Promise<void> {
+  const conversationId = await device.runControl(
+    'addContact',
+    contact.phoneE164,
+    contact.displayName,
+  );
+  await device.runControl('pressNotificationAction', { kind: 'openChat', conversationId });
+  await expect(getComposer(device)).toBeVisible();
+}
+
 /** Makes two users each other's contacts, with their chat open on both devices. */
 export async function connectUsers(first: User, second: User): Promise<void> {
-  await Promise.all([addContact(first, second), addContact(second, first)]);
+  await Promise.all([startChat(first, second), startChat(second, first)]);
 }
 
 /** Opens a conversation from the Chats list, which holds those that have a message. */

@@ -11,7 +11,8 @@ export default async function servePreview(): Promise<() => Promise<void>> {
     configFile: fileURLToPath(new URL('../../dev/preview/vite.config.mts', import.meta.url)),
     logLevel: 'error',
     build: { outDir: outputDirectory },
-    preview: { port: 0 },
+    // A window reuses its compiled code only for a script that is still in its cache.
+    preview: { port: 0, headers: { 'Cache-Control': 'max-age=3600' } },
   };
   await build(config);
   const server = await preview(config);
