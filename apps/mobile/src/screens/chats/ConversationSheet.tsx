@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import Ban from 'lucide-react-native/icons/ban';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,6 +13,7 @@ import { useMainNavigation } from '../../navigation/routes';
 import { useServices } from '../../store/account-context';
 import { useAsyncAction } from '../../store/use-async-action';
 import { getDirectContact } from '../chat/direct-contact';
+import { DeleteChatConfirmation } from './DeleteChatConfirmation';
 
 interface ConversationSheetProps {
   conversation: Conversation;
@@ -65,7 +67,7 @@ export function ConversationSheet({ conversation, onClose }: ConversationSheetPr
         />
       ) : (
         <View>
-          {conversation.members.map((member) => (
+          {sortBy(conversation.members, ['displayName']).map((member) => (
             <ContactRow
               key={member.accountId}
               contact={member}
