@@ -1,7 +1,7 @@
 // Saves a signed-in phone's storage, with test keys, as a fixture that later versions must open.
 // Usage: npx tsx dev/write-format-fixture.ts version-2
 import { startTestServer } from '@alcove/api/testing';
-import { addMutualContacts, deliverText } from '../integration/harness/messages';
+import { addMutualContacts, deliverText } from '../integration/harness/chat';
 import { getTestPhoneNumber } from '../integration/harness/phone-numbers';
 import { TestClient } from '../integration/harness/test-client';
 import { saveFixture } from '../integration/keys/format-fixture';

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import type { IncomingCallEvent } from '../src/platform/push-service';
 import { setUpHarness, waitUntil, type TestClient } from './harness';
-import { createContactPair, deliverText } from './harness/chat';
+import { deliverText } from './harness/chat';
 
 const harness = setUpHarness();
 const CALL: IncomingCallEvent = { callId: 'c'.repeat(32), type: 'voice', callerName: 'Caller' };
@@ -16,7 +16,7 @@ function moveToBackground({ adapters }: TestClient): void {
 }
 
 async function createNotifiedPair(): Promise<[TestClient, TestClient]> {
-  const [sender, recipient] = await createContactPair(harness);
+  const [sender, recipient] = await harness.createContactPair();
   moveToBackground(recipient);
   await deliverText(sender, recipient, 'first');
   await waitUntil(() => getNotifications(recipient).chats.length > 0);

@@ -1,7 +1,7 @@
 import { BLOB_TTL_MS, MINUTE_MS } from '@alcove/protocol';
 import { afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
-import { waitForStatus } from '../harness/chat';
+import { selectTransportMode, waitForStatus } from '../harness/chat';
 import {
   createDocument,
   getLastMessage,
@@ -40,13 +40,6 @@ async function sendWithPausedTransfer(client: TestClient) {
 
 async function expectDelivery(draft: Awaited<ReturnType<typeof sendFile>>) {
   expect(await openFile(recipient, draft)).toMatchObject({ sha256: draft.content.file.sha256 });
-}
-
-function selectBluetoothOnly({ lifecycle }: TestClient) {
-  return lifecycle.settings.updateSettings({
-    transportMode: 'bluetoothOnly',
-    bluetoothConsent: true,
-  });
 }
 
 describe('an upload', () => {
@@ -163,7 +156,7 @@ it('leaves nothing of a cancelled download', async () => {
 
 describe('in Bluetooth only mode', () => {
   it('uploads nothing before the user says yes', async () => {
-    await selectBluetoothOnly(sender);
+    await selectTransportMode(sender, 'bluetoothOnly');
     const requestCount = sender.adapters.transferLibrary.countRequests();
 
     const draft = await sendFile(sender, recipient);
@@ -179,14 +172,14 @@ describe('in Bluetooth only mode', () => {
     await sender.goOffline();
     const draft = await sendFile(sender, recipient);
 
-    await selectBluetoothOnly(sender);
+    await selectTransportMode(sender, 'bluetoothOnly');
 
     await waitForBlob(sender, draft, 'stored');
     expect(await getLastMessage(sender, recipient)).toMatchObject({ status: 'awaitingChoice' });
   });
 
   it('downloads nothing without a tap', async () => {
-    await selectBluetoothOnly(recipient);
+    await selectTransportMode(recipient, 'bluetoothOnly');
     const requestCount = recipient.adapters.transferLibrary.countRequests();
 
     await waitForBlob(recipient, await sendFile(sender, recipient), 'remote');
@@ -247,7 +240,7 @@ it('leaves no file and no request after a sign-out during a download', async () 
 });
 
 it('reports a file that has expired on the relay', async () => {
-  await selectBluetoothOnly(recipient);
+  await selectTransportMode(recipient, 'bluetoothOnly');
   const draft = await sendFile(sender, recipient);
   const { id } = await waitForBlob(recipient, draft, 'remote');
   await advanceTime(BLOB_TTL_MS);

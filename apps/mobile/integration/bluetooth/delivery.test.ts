@@ -7,7 +7,6 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
 import {
-  createContactPair,
   deliverText,
   listMessages,
   listTexts,
@@ -51,7 +50,7 @@ describe('with the server stopped and a radio that disconnects at random', () =>
   }
 
   it.each([23, 517])('a first session delivers once each and in order at MTU %i', async (mtu) => {
-    const [first, second] = await createContactPair(harness);
+    const [first, second] = await harness.createContactPair();
     await harness.getServer().stopServer();
     onTestFinished(() => harness.getServer().restartServer());
     const controllers = [first, second].map(({ adapters }) => adapters.bluetoothRadio.controller);

@@ -1,13 +1,13 @@
 import type { TransportMode } from '../../src/delivery/route';
 import type { BluetoothStatus } from '../../src/features/bluetooth/bluetooth-status';
 import { waitUntil, type Harness, type TestClient } from '../harness';
-import { createContactPair } from '../harness/chat';
+import { selectTransportMode } from '../harness/chat';
 
 export async function setTransportMode(
   client: TestClient,
   transportMode: TransportMode,
 ): Promise<void> {
-  await client.lifecycle.settings.updateSettings({ transportMode, bluetoothConsent: true });
+  await selectTransportMode(client, transportMode);
   await client.services.bluetooth.requestPermission();
 }
 
@@ -42,7 +42,7 @@ export async function createNearbyPair(
   harness: Harness,
   transportMode?: TransportMode,
 ): Promise<[TestClient, TestClient]> {
-  const pair = await createContactPair(harness);
+  const pair = await harness.createContactPair();
   await linkClients(...pair, transportMode);
   return pair;
 }

@@ -4,7 +4,6 @@ import type { TransportMode } from '../../src/delivery/route';
 import { setUpHarness } from '../harness';
 import {
   addMutualContacts,
-  createContactPair,
   deliverText,
   getContact,
   listMessages,
@@ -25,7 +24,7 @@ const harness = setUpHarness();
 
 describe('a message that was queued offline before Bluetooth only was chosen', () => {
   async function queueBeforeModeChange() {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await sender.goOffline();
     await sendText(sender, recipient, 'hello');
     await setTransportMode(sender, 'bluetoothOnly');
@@ -56,7 +55,7 @@ describe('a message that was queued offline before Bluetooth only was chosen', (
 
 describe('Bluetooth only, after the timeout', () => {
   async function sendUntilPrompt() {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await setTransportMode(sender, 'bluetoothOnly');
     const initialRequestCount = countRelayRequests(sender);
     await sendText(sender, recipient, 'hello');
@@ -117,7 +116,7 @@ describe('Bluetooth only, after the timeout', () => {
 
 describe('Prefer Bluetooth', () => {
   async function sendToAbsentPeer() {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await setTransportMode(sender, 'preferBluetooth');
     await sendText(sender, recipient, 'hello');
     return [sender, recipient] as const;
@@ -181,7 +180,7 @@ describe('Prefer Bluetooth', () => {
 
 describe('a receipt for a message from the internet', () => {
   it('returns over the internet, also in Bluetooth only mode', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await setTransportMode(recipient, 'bluetoothOnly');
     await deliverText(sender, recipient, 'hello');
 

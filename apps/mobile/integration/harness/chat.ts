@@ -1,7 +1,11 @@
-import type { Message, MessageStatus } from '../../src/database/schema/messages';
+import {
+  messages as messageTable,
+  type Message,
+  type MessageStatus,
+} from '../../src/database/schema/messages';
+import type { TransportMode } from '../../src/delivery/route';
 import type { BadgeState } from '../../src/devices/badge-state';
 import type { Contact } from '../../src/features/contacts/contact-queries';
-import type { Harness } from './index';
 import type { TestClient } from './test-client';
 import { waitUntil } from './wait-until';
 
@@ -15,10 +19,12 @@ export async function addMutualContacts(first: TestClient, second: TestClient): 
   await waitForBadge(second, first, 'pending');
 }
 
-export async function createContactPair(harness: Harness): Promise<[TestClient, TestClient]> {
-  const pair = await Promise.all([harness.createTestClient(), harness.createTestClient()]);
-  await addMutualContacts(...pair);
-  return pair;
+/** Changes the setting only. The radio also needs its permission. */
+export function selectTransportMode(
+  client: TestClient,
+  transportMode: TransportMode,
+): Promise<void> {
+  return client.lifecycle.settings.updateSettings({ transportMode, bluetoothConsent: true });
 }
 
 /** Stores the result of verifying `devices`, which belong to one account, on `client`. */
@@ -63,9 +69,20 @@ export async function listMessages(client: TestClient, conversationId: string): 
   return (await query.getValue()).messages;
 }
 
-export async function listTexts(client: TestClient, conversationId: string): Promise<string[]> {
-  const messages = await listMessages(client, conversationId);
+function extractTexts(messages: Message[]): string[] {
   return messages.flatMap(({ content }) => (content.kind === 'text' ? content.text : []));
+}
+
+export async function listTexts(client: TestClient, conversationId: string): Promise<string[]> {
+  return extractTexts(await listMessages(client, conversationId));
+}
+
+/** The texts of every conversation, in order of arrival. */
+export async function listAllTexts({ services }: TestClient): Promise<string[]> {
+  const messages = await services.database.runQuery((reader) =>
+    reader.select().from(messageTable).orderBy(messageTable.sequence),
+  );
+  return extractTexts(messages);
 }
 
 export async function listNotices(client: TestClient, conversationId: string): Promise<string[]> {

@@ -7,7 +7,6 @@ import { createPhoneSnapshots } from './phone-snapshots';
 import { TestClient, type TestClientOptions } from './test-client';
 
 export type { TestClient };
-export { addMutualContacts, deliverText, listMessages, listTexts, waitForText } from './messages';
 export { waitUntil } from './wait-until';
 
 export interface Harness {

@@ -2,10 +2,18 @@ import { computeNumericFingerprint } from '@alcove/crypto';
 import { DAY_MS } from '@alcove/protocol';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createStoredKeys } from '../../src/keys/key-storage';
-import { deliverText, listTexts, setUpHarness, waitUntil, type TestClient } from '../harness';
+import { setUpHarness, waitUntil, type TestClient } from '../harness';
+import { addMutualContacts, deliverText, listAllTexts } from '../harness/chat';
 import { listActiveDevices, listStoredLocations } from './device-state';
 
-const { advanceTime, createContactPair, createRegisteredClient, getServer } = setUpHarness();
+const {
+  advanceTime,
+  createContactPair,
+  createRegisteredClient,
+  createTestClient,
+  getServer,
+  signUpTestClient,
+} = setUpHarness();
 
 describe('account deletion', () => {
   let client: TestClient;
@@ -80,7 +88,7 @@ describe('a device that another device removed', () => {
     await removedDevice.launchApp();
 
     expect(removedDevice.requireState('signedIn').account.isRemoved).toBe(true);
-    expect(await listTexts(removedDevice)).toEqual(['hello']);
+    expect(await listAllTexts(removedDevice)).toEqual(['hello']);
   });
 
   it('cannot delete the account', async () => {
@@ -93,7 +101,8 @@ describe('a device that another device removed', () => {
 
 describe('the key summary', () => {
   it('gives the fingerprint, the time of the first launch and the session count', async () => {
-    const [sender, recipient] = await createContactPair();
+    const [sender, recipient] = await Promise.all([signUpTestClient(), createTestClient()]);
+    await addMutualContacts(sender, recipient);
     const firstLaunchTime = sender.clock.getTime();
     await deliverText(sender, recipient, 'hello');
     await advanceTime(DAY_MS);

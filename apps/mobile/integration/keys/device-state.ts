@@ -1,5 +1,5 @@
 import type { ListedDevice } from '@alcove/protocol';
-import { waitUntil, type TestClient } from '../harness';
+import type { TestClient } from '../harness';
 
 /** What a launched app stores before sign-up. */
 export const FIRST_LAUNCH_LOCATIONS = [
@@ -25,17 +25,6 @@ export async function fillStorage(client: TestClient): Promise<void> {
     await fileSystem.writeFile(`${directory}/content`, Buffer.from(directory));
   }
   await client.lifecycle.settings.updateSettings({ theme: 'light' });
-}
-
-/** Resolves when the app has made no storage operation between two polls. */
-export async function waitUntilStorageIdle(client: TestClient): Promise<void> {
-  const { operations } = client.adapters.faults;
-  let previousCount = -1;
-  await waitUntil(() => {
-    const isIdle = operations.length === previousCount;
-    previousCount = operations.length;
-    return isIdle;
-  });
 }
 
 export async function listActiveDevices(

@@ -1,12 +1,12 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import type { Fault, FaultInjector } from '../../dev/fakes/fault-injector';
-import { deliverText, listTexts, setUpHarness, type TestClient } from '../harness';
+import { setUpHarness, type TestClient } from '../harness';
+import { deliverText, listAllTexts } from '../harness/chat';
 import {
   fillStorage,
   FIRST_LAUNCH_LOCATIONS,
   getRevocationLocation,
   listStoredLocations,
-  waitUntilStorageIdle,
 } from './device-state';
 
 const FAULTS: Fault[] = ['crashBefore', 'crashAfter', 'error'];
@@ -115,7 +115,7 @@ describe.each(['ios', 'android'] as const)(
           await client.launchApp();
 
           expect(client.storage.keychainItems).toEqual(signedInPhone.storage.keychainItems);
-          expect(await listTexts(client)).toEqual(['hello']);
+          expect(await listAllTexts(client)).toEqual(['hello']);
         },
       }),
     );
@@ -160,7 +160,7 @@ describe.each(['ios', 'android'] as const)(
           const client = await copySignedInPhone();
           await client.launchApp();
           await fillStorage(client);
-          await waitUntilStorageIdle(client);
+          await client.waitUntilIdle();
           return client;
         },
         runFlow(client, onStart) {
@@ -177,7 +177,7 @@ describe.each(['ios', 'android'] as const)(
               getRevocationLocation(signedInPhone.deviceId),
             ]);
           } else {
-            expect(await listTexts(client)).toEqual(['hello']);
+            expect(await listAllTexts(client)).toEqual(['hello']);
           }
         },
       }),

@@ -2,7 +2,8 @@ import { readdirSync } from 'node:fs';
 import { deserializeSession } from '@alcove/crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { sessions } from '../../src/database/schema/sessions';
-import { listTexts, setUpHarness, type TestClient } from '../harness';
+import { setUpHarness, type TestClient } from '../harness';
+import { listAllTexts } from '../harness/chat';
 import { FIXTURES_DIRECTORY, restoreFixture } from './format-fixture';
 
 const { installTestClient } = setUpHarness();
@@ -24,7 +25,7 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('the storage of %s', (name) => {
 
   it('keeps the account and its message', async () => {
     expect(client.requireState('signedIn').account.phoneE164).toBe(expected.phoneE164);
-    expect(await listTexts(client)).toEqual([expected.text]);
+    expect(await listAllTexts(client)).toEqual([expected.text]);
   });
 
   it('keeps a readable ratchet state', async () => {

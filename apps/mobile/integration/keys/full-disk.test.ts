@@ -1,13 +1,7 @@
 import { MAX_RETRY_DELAY_MS } from '@alcove/protocol';
 import { beforeEach, describe, expect, it } from 'vitest';
-import {
-  deliverText,
-  listTexts,
-  setUpHarness,
-  waitForText,
-  waitUntil,
-  type TestClient,
-} from '../harness';
+import { setUpHarness, waitUntil, type TestClient } from '../harness';
+import { deliverText, listAllTexts, waitForStatus } from '../harness/chat';
 
 const { createContactPair, getServer } = setUpHarness();
 
@@ -33,7 +27,7 @@ describe('a message that arrives while the disk is full', () => {
 
     const sql = 'SELECT nonce FROM envelopes WHERE to_device = $1';
     expect(await getServer().executeSql(sql, [recipient.deviceId])).toHaveLength(1);
-    expect(await listTexts(recipient)).toEqual(['earlier']);
+    expect(await listAllTexts(recipient)).toEqual(['earlier']);
   });
 
   it('is stored once when there is space again', async () => {
@@ -41,7 +35,7 @@ describe('a message that arrives while the disk is full', () => {
 
     recipient.clock.advanceTime(MAX_RETRY_DELAY_MS);
 
-    await waitForText(sender, 'later', 'delivered');
-    expect(await listTexts(recipient)).toEqual(['earlier', 'later']);
+    await waitForStatus(sender, recipient.accountId, 'delivered');
+    expect(await listAllTexts(recipient)).toEqual(['earlier', 'later']);
   });
 });

@@ -3,13 +3,13 @@ import { MAX_RETRY_DELAY_MS, SECOND_MS } from '@alcove/protocol';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { readLocalAccount } from '../../src/features/auth/local-account';
 import type { WipeLocation } from '../../src/keys/wipe-steps';
-import { deliverText, listTexts, setUpHarness, waitUntil, type TestClient } from '../harness';
+import { setUpHarness, waitUntil, type TestClient } from '../harness';
+import { deliverText, listAllTexts } from '../harness/chat';
 import {
   fillStorage,
   getRevocationLocation,
   listActiveDevices,
   listStoredLocations,
-  waitUntilStorageIdle,
 } from './device-state';
 
 const { createContactPair, createRegisteredClient, installTestClient } = setUpHarness();
@@ -149,7 +149,7 @@ describe('sign-out', () => {
 
     resumeDecryption();
 
-    await waitUntilStorageIdle(recipient);
+    await recipient.waitUntilIdle();
     expect(listStoredLocations(recipient)).toEqual([]);
   });
 
@@ -164,7 +164,7 @@ describe('sign-out', () => {
     await recipient.lifecycle.startApp();
     await recipient.signUp();
 
-    expect(await listTexts(recipient)).toEqual([]);
+    expect(await listAllTexts(recipient)).toEqual([]);
     expect(recipient.deviceId).not.toBe(previousKeys.identity.deviceId);
     expect(recipient.keys.databaseKey).not.toEqual(previousKeys.databaseKey);
     expect(recipient.requireState('signedIn').account.sessionToken).not.toBe(previousToken);

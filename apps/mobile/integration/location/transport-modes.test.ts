@@ -6,9 +6,7 @@ import {
 } from '@alcove/protocol';
 import { describe, expect, it } from 'vitest';
 import { INITIAL_POSITION } from '../../dev/fakes/fake-geolocation-service';
-import type { TransportMode } from '../../src/delivery/route';
-import { type TestClient } from '../harness';
-import { deliverText, listMessages } from '../harness/chat';
+import { deliverText, listMessages, selectTransportMode } from '../harness/chat';
 import {
   findLiveLocation,
   setUpLocationHarness,
@@ -18,14 +16,10 @@ import {
 
 const { advanceTime, createContactPair } = setUpLocationHarness();
 
-function setTransportMode(client: TestClient, transportMode: TransportMode): Promise<void> {
-  return client.lifecycle.settings.updateSettings({ transportMode, bluetoothConsent: true });
-}
-
 describe('a live share in Bluetooth only mode', () => {
   it('uses the internet if the user agreed at its start', async () => {
     const [sender, recipient] = await createContactPair();
-    await setTransportMode(sender, 'bluetoothOnly');
+    await selectTransportMode(sender, 'bluetoothOnly');
 
     await sender.services.location.startLiveShare({
       conversationId: recipient.accountId,
@@ -40,7 +34,7 @@ describe('a live share in Bluetooth only mode', () => {
 
   it('neither uses the internet nor asks again if the user declined', async () => {
     const [sender, recipient] = await createContactPair();
-    await setTransportMode(sender, 'bluetoothOnly');
+    await selectTransportMode(sender, 'bluetoothOnly');
     await sender.services.location.startLiveShare({
       conversationId: recipient.accountId,
       durationMs: HOUR_MS,
@@ -58,7 +52,7 @@ describe('a live share in Bluetooth only mode', () => {
   it('leaves the internet when the mode is chosen during the share', async () => {
     const [sender, recipient] = await createContactPair();
     await startLiveShare(sender, recipient);
-    await setTransportMode(sender, 'bluetoothOnly');
+    await selectTransportMode(sender, 'bluetoothOnly');
 
     await advanceTime(LIVE_LOCATION_UPDATE_INTERVAL_MS);
 
@@ -71,7 +65,7 @@ describe('a live share in Bluetooth only mode', () => {
 describe('a live share in Prefer Bluetooth mode', () => {
   it('moves to the internet after the Bluetooth timeout', async () => {
     const [sender, recipient] = await createContactPair();
-    await setTransportMode(sender, 'preferBluetooth');
+    await selectTransportMode(sender, 'preferBluetooth');
     await sender.services.location.startLiveShare({
       conversationId: recipient.accountId,
       durationMs: HOUR_MS,
@@ -88,7 +82,7 @@ describe('a live share in Prefer Bluetooth mode', () => {
     const [sender, recipient] = await createContactPair();
     await startLiveShare(sender, recipient);
     // The state of a share whose start message was delivered over Bluetooth.
-    await setTransportMode(sender, 'preferBluetooth');
+    await selectTransportMode(sender, 'preferBluetooth');
     await sender.executeSql("UPDATE messages SET transport = 'bluetooth'");
     await sender.executeSql('UPDATE outgoing_shares SET has_bluetooth_failed = 0');
     await advanceTime(LIVE_LOCATION_UPDATE_INTERVAL_MS);

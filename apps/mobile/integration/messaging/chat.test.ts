@@ -1,14 +1,7 @@
 import { MINUTE_MS } from '@alcove/protocol';
 import { describe, expect, it } from 'vitest';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
-import {
-  createContactPair,
-  deliverText,
-  listTexts,
-  sendText,
-  waitForStatus,
-  waitForText,
-} from '../harness/chat';
+import { deliverText, listTexts, sendText, waitForStatus, waitForText } from '../harness/chat';
 
 const harness = setUpHarness();
 
@@ -18,7 +11,7 @@ function listConversations(client: TestClient) {
 
 describe('a direct chat', () => {
   it('lists the preview and the unread count', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
 
     await deliverText(sender, recipient, 'first');
     await deliverText(sender, recipient, 'second');
@@ -29,7 +22,7 @@ describe('a direct chat', () => {
   });
 
   it('delivers a read receipt that was sent while the sender was offline', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await deliverText(sender, recipient, 'hello');
     await sender.goOffline();
 
@@ -41,7 +34,7 @@ describe('a direct chat', () => {
   });
 
   it("keeps a reply below the question when the sender's clock is 7 minutes ahead", async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     sender.clock.simulateSleep(7 * MINUTE_MS);
 
     await deliverText(sender, recipient, 'question');
@@ -52,7 +45,7 @@ describe('a direct chat', () => {
   });
 
   it('never shows a time later than arrival', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     sender.clock.simulateSleep(7 * MINUTE_MS);
 
     await sendText(sender, recipient, 'hello');
@@ -62,7 +55,7 @@ describe('a direct chat', () => {
   });
 
   it('returns the latest page and says that older messages exist', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     for (const text of ['1', '2', '3']) await sendText(sender, recipient, text);
 
     const page = await sender.services.messaging.watchMessages(recipient.accountId, 2).getValue();
@@ -74,7 +67,7 @@ describe('a direct chat', () => {
   });
 
   it('keeps a draft across a restart', async () => {
-    const [client, contact] = await createContactPair(harness);
+    const [client, contact] = await harness.createContactPair();
     await client.services.conversations.saveDraft(contact.accountId, 'unfinished');
 
     await client.launchApp();
@@ -83,7 +76,7 @@ describe('a direct chat', () => {
   });
 
   it('never sends a queued message that was deleted', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await sender.goOffline();
     await sendText(sender, recipient, 'deleted');
     const { sequence } = await waitForStatus(sender, recipient.accountId, 'queued');
@@ -96,7 +89,7 @@ describe('a direct chat', () => {
   });
 
   it('updates a watched chats list when the contact is removed', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await deliverText(sender, recipient, 'hello');
     const conversationCounts: number[] = [];
     sender.services.conversations

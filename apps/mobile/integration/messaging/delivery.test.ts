@@ -6,7 +6,6 @@ import { listDevices } from '../../src/devices/device-lists';
 import { setUpHarness, waitUntil } from '../harness';
 import {
   addMutualContacts,
-  createContactPair,
   deliverText,
   listMessages,
   listTexts,
@@ -19,7 +18,7 @@ const harness = setUpHarness();
 
 /** Two contacts with a session, and with nothing left to send in either direction. */
 async function createIdlePair() {
-  const pair = await createContactPair(harness);
+  const pair = await harness.createContactPair();
   await deliverText(...pair, 'first');
   for (const client of pair) {
     const unsentSql = 'SELECT 1 FROM outbox_entries WHERE NOT is_sent';
@@ -30,7 +29,7 @@ async function createIdlePair() {
 
 describe('delivery', () => {
   it('sends a message that was queued offline before a restart', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await sender.goOffline();
     await sendText(sender, recipient, 'hello');
 
@@ -58,7 +57,7 @@ describe('delivery', () => {
   });
 
   it('drops a replayed envelope whose message was deleted', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     const envelopes: Envelope[] = [];
     const stopRecording = recipient.services.connection.onEnvelope((envelope) =>
       envelopes.push(envelope),
@@ -76,7 +75,7 @@ describe('delivery', () => {
   });
 
   it("ignores a receipt from an account that was not the message's recipient", async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     const thirdParty = await harness.createTestClient();
     await addMutualContacts(sender, thirdParty);
     await recipient.goOffline();
@@ -99,7 +98,7 @@ describe('delivery', () => {
 
   it('runs no transaction for each device that waits for another transport', async () => {
     const waitingDeviceCount = 50;
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     const { database, outbox } = sender.services;
     await database.runTransaction(async (transaction) => {
       const accountId = 'a'.repeat(32);
@@ -124,7 +123,7 @@ describe('delivery', () => {
   });
 
   it('fails a message that has no receipt after 30 days', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await recipient.goOffline();
     await sendText(sender, recipient, 'hello');
     await waitForStatus(sender, recipient.accountId, 'sent');
@@ -139,7 +138,7 @@ describe('delivery', () => {
 
 describe('a message whose recipient signed out before receiving it', () => {
   async function createFailedMessage() {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     const { accountId } = recipient;
     await recipient.goOffline();
     await sendText(sender, recipient, 'hello');

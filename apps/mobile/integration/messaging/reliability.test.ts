@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { chunk } from 'es-toolkit/array';
 import { expect, it } from 'vitest';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
-import { createContactPair, listMessages, listTexts, sendText } from '../harness/chat';
+import { listMessages, listTexts, sendText } from '../harness/chat';
 
 const MESSAGE_COUNT = 1_000;
 const MESSAGES_PER_FAULT = 25;
@@ -36,7 +36,7 @@ it(
   'delivers 1,000 messages once each and in order through faults on both clients',
   { timeout: 180_000 },
   async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     const texts = Array.from({ length: MESSAGE_COUNT }, (_, index) => `message ${index}`);
     const batches = chunk(texts, MESSAGES_PER_FAULT);
     const faults = fc.sample(

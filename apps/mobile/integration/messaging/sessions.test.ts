@@ -2,14 +2,7 @@ import { DAY_MS, MAX_RESEND_COUNT, SESSION_RECOVERY_INTERVAL_MS } from '@alcove/
 import { describe, expect, it } from 'vitest';
 import { findDevice } from '../../src/devices/device-lists';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
-import {
-  createContactPair,
-  deliverText,
-  listNotices,
-  listTexts,
-  sendText,
-  waitForStatus,
-} from '../harness/chat';
+import { deliverText, listNotices, listTexts, sendText, waitForStatus } from '../harness/chat';
 
 const harness = setUpHarness();
 
@@ -24,7 +17,7 @@ async function relaunchAfter(client: TestClient, durationMs: number) {
 
 describe('sessions', () => {
   it('decrypts every message when both sides start a session at once', async () => {
-    const [first, second] = await createContactPair(harness);
+    const [first, second] = await harness.createContactPair();
 
     await Promise.all([deliverText(first, second, 'a'), deliverText(second, first, 'b')]);
     await Promise.all([deliverText(first, second, 'c'), deliverText(second, first, 'd')]);
@@ -39,7 +32,7 @@ describe('sessions', () => {
   });
 
   it('recovers when the prekey was deleted before delivery', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await recipient.executeSql("DELETE FROM prekeys WHERE kind = 'oneTime'");
 
     await deliverText(sender, recipient, 'hello');
@@ -48,7 +41,7 @@ describe('sessions', () => {
   });
 
   it('recovers a backlog with one notice when the session was lost', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await deliverText(sender, recipient, '1');
     await recipient.goOffline();
     await recipient.executeSql('DELETE FROM sessions');
@@ -63,7 +56,7 @@ describe('sessions', () => {
   });
 
   it('resends a message at most 3 times', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await recipient.goOffline();
     await sendText(sender, recipient, 'hello');
     const { id } = await waitForStatus(sender, recipient.accountId, 'sent');
@@ -93,7 +86,7 @@ describe("two phones that both fail the other's handshake", () => {
   }
 
   async function sendUndecryptableText() {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     for (const client of [sender, recipient]) {
       await client.executeSql("DELETE FROM prekeys WHERE kind = 'oneTime'");
     }
@@ -124,7 +117,7 @@ describe("two phones that both fail the other's handshake", () => {
 
 describe('prekeys', () => {
   it('deletes a one-time prekey when it is used', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
 
     await deliverText(sender, recipient, 'hello');
 
@@ -132,7 +125,7 @@ describe('prekeys', () => {
   });
 
   it('refills the relay to 20 one-time prekeys once fewer than 10 are left', async () => {
-    const [owner, claimant] = await createContactPair(harness);
+    const [owner, claimant] = await harness.createContactPair();
     for (let index = 0; index < 6; index++) {
       await claimant.services.api.claimPrekeyBundle(owner.deviceId);
       await owner.services.api.claimPrekeyBundle(owner.deviceId);

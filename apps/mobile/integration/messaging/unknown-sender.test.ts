@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 import { INTERNET_ROUTE } from '../../src/delivery/route';
 import { setUpHarness, waitUntil } from '../harness';
 import {
-  createContactPair,
   deliverText,
   getContact,
   listTexts,
@@ -62,7 +61,7 @@ describe('an unknown sender', () => {
   });
 
   it('reaches the user again after being removed from their contacts', async () => {
-    const [sender, recipient] = await createContactPair(harness);
+    const [sender, recipient] = await harness.createContactPair();
     await deliverText(sender, recipient, 'before');
 
     await recipient.services.contacts.removeContact(sender.accountId);

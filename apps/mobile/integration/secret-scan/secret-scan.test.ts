@@ -5,6 +5,7 @@ import { uniqBy } from 'es-toolkit/array';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { readDirectoryFiles } from '../../dev/fakes/fake-phone-storage';
 import { setUpHarness, type TestClient } from '../harness';
+import { addMutualContacts } from '../harness/chat';
 import { listDeviceSecrets } from './device-secrets';
 import { findSecrets, type Secret } from './find-secrets';
 import type { ScenarioModule } from './scenario';
@@ -52,7 +53,9 @@ describe('after every feature was used', () => {
   }
 
   beforeAll(async () => {
-    const [sender, recipient] = await harness.createContactPair();
+    const sender = await harness.signUpTestClient();
+    const recipient = await harness.signUpTestClient();
+    await addMutualContacts(sender, recipient);
     await collectDeviceSecrets();
     for (const fileName of readdirSync(SCENARIOS_DIRECTORY)) {
       const { runScenario } = (await import(

@@ -3,7 +3,7 @@ import type { BluetoothRadio } from '../../../src/platform/bluetooth-radio';
 import { FakeBleManager } from './fake-ble-manager';
 import { FakeBluetoothController } from './fake-bluetooth-controller';
 import { FakeBluetoothPeripheral } from './fake-bluetooth-peripheral';
-import { createProcessMedium } from './radio-medium';
+import { createProcessMedium, type RadioMedium } from './radio-medium';
 
 export interface FakeBluetoothRadio extends BluetoothRadio {
   readonly controller: FakeBluetoothController;
@@ -12,7 +12,9 @@ export interface FakeBluetoothRadio extends BluetoothRadio {
 }
 
 /** The shipped adapter on fakes of its libraries. All phones on `medium` start in range. */
-export function createFakeBluetoothRadio(medium = createProcessMedium()): FakeBluetoothRadio {
+export function createFakeBluetoothRadio(
+  medium: RadioMedium = createProcessMedium(),
+): FakeBluetoothRadio {
   const controller = new FakeBluetoothController(medium);
   const manager = new FakeBleManager(controller);
   const peripheral = new FakeBluetoothPeripheral(controller);

@@ -1,4 +1,4 @@
-import { deliverText, waitForText } from '../../harness';
+import { deliverText, waitForStatus } from '../../harness/chat';
 import type { ScenarioContext } from '../scenario';
 
 const SECRETS = {
@@ -27,5 +27,5 @@ export async function runScenario({
   await offlineContact.goOffline();
   await sender.services.contacts.addContactByNumber(offlineContact.phoneE164, SECRETS.contactName);
   await sender.services.messaging.sendText(offlineContact.accountId, SECRETS.undeliveredText);
-  await waitForText(sender, SECRETS.undeliveredText, 'sent');
+  await waitForStatus(sender, offlineContact.accountId, 'sent');
 }
