@@ -6,7 +6,8 @@ import { createBatcher } from './batcher';
 import { insertEnvelopes } from './envelope-queries';
 import type { DeviceSocket } from './socket-types';
 
-const MAX_BATCH_SIZE = 256;
+/** Keeps one statement near 10 MiB even if every envelope has the maximum size. */
+const MAX_BATCH_SIZE = 64;
 
 /** Recovers the nonce of a malformed envelope, so that its sender can match the refusal. */
 const refusedEnvelopeSchema = z.object({ nonce: z.string().max(64) }).catch({ nonce: '' });
