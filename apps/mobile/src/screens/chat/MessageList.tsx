@@ -1,16 +1,19 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Spinner } from '../../components/Progress';
 import type { Message } from '../../database/schema/messages';
 import type { Conversation } from '../../features/messaging/conversation-queries';
 import { useCurrentTime } from '../../store/use-current-time';
-import { spacing } from '../../theme';
+import { createStylesHook, sizes, spacing } from '../../theme';
 import { useStopAudioOnBlur } from '../attachments/use-stop-audio-on-blur';
 import { listMessageItems, type MessageItem } from './message-items';
 import { MessageRow } from './MessageRow';
 import { MessageSheet } from './MessageSheet';
+import { useEndAnchor } from './use-end-anchor';
 import { useMessageHistory } from './use-message-history';
 import { useReadMarker } from './use-read-marker';
 
@@ -18,6 +21,7 @@ import { useReadMarker } from './use-read-marker';
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
 export function MessageList({ conversation }: { conversation: Conversation }): ReactElement {
+  const styles = useStyles();
   const listRef = useRef<FlashListRef<MessageItem>>(null);
   const now = useCurrentTime();
   const { page, loadOlderMessages } = useMessageHistory(conversation.id);
@@ -25,13 +29,15 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   useReadMarker(conversation.id, page?.messages);
   useStopAudioOnBlur();
+  const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd({ animated: false }), []);
+  const endAnchor = useEndAnchor(scrollToEnd);
 
   // An incoming message leaves a reader in place, but the user's own is always brought into view.
   const lastMessage = page?.messages.at(-1);
   const lastSentSequence = lastMessage?.direction === 'outgoing' ? lastMessage.sequence : null;
   useEffect(() => {
-    if (lastSentSequence !== null) listRef.current?.scrollToEnd({ animated: false });
-  }, [lastSentSequence]);
+    if (lastSentSequence !== null) scrollToEnd();
+  }, [lastSentSequence, scrollToEnd]);
 
   if (!page) return <Spinner />;
   if (!lastMessage) {
@@ -43,7 +49,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
     );
   }
   return (
-    <>
+    <View onLayout={endAnchor.handleResize} style={styles.container}>
       <FlashList
         ref={listRef}
         role="list"
@@ -58,15 +64,36 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
+        onScroll={endAnchor.handleScroll}
+        onContentSizeChange={endAnchor.handleResize}
         contentContainerStyle={styles.content}
       />
+      {endAnchor.isFarFromEnd && (
+        <View style={styles.endButton}>
+          <IconButton
+            icon={ChevronDown}
+            label="Go to the latest message"
+            color="accentText"
+            onPress={scrollToEnd}
+          />
+        </View>
+      )}
       {selectedMessage && (
         <MessageSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />
       )}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
+  container: { flex: 1 },
   content: { paddingBottom: spacing.md },
-});
+  endButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.md,
+    backgroundColor: colors.background,
+    borderWidth: sizes.border,
+    borderColor: colors.textSecondary,
+  },
+}));
