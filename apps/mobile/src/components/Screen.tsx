@@ -1,11 +1,18 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StatusBar, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { StatusBar, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, spacing, ThemeContext } from '../theme';
+import { createStylesHook, sizes, spacing, ThemeContext } from '../theme';
 
 const MARGINS = { none: 0, regular: spacing.lg, wide: spacing.xxl };
+const CONTENT_END_PADDING = spacing.lg;
+/** From the caret of a focused field to the end of its hint or error. */
+const FIELD_CLEARANCE = spacing.huge;
 
 interface ScreenProps {
   children: ReactNode;
@@ -32,6 +39,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isLightTheme = use(ThemeContext) === 'light';
   const hasTabBar = use(TabBarLayoutContext) !== undefined;
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isOverflowing = contentHeight - CONTENT_END_PADDING > viewportHeight;
 
   const safeAreaPadding = {
     paddingTop: insets.top,
@@ -43,6 +54,8 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView
+      // Scrollable content keeps its height, and scrolls the focused field into view.
+      enabled={!isScrollable}
       automaticOffset
       behavior="padding"
       // The keyboard covers the bottom inset, so that padding must not be added to its height.
@@ -53,18 +66,32 @@ export function Screen({
       <View style={[styles.fill, safeAreaPadding]}>
         {header}
         {isScrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + FIELD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={[styles.scrollContent, contentPadding, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={[styles.fill, contentPadding, contentStyle]}>{children}</View>
         )}
         {footer && (
-          <View style={[styles.footer, margin === 'wide' && contentPadding]}>{footer}</View>
+          <KeyboardStickyView
+            enabled={isScrollable}
+            offset={{ opened: safeAreaPadding.paddingBottom }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[
+              styles.footer,
+              margin === 'wide' && contentPadding,
+              (isOverflowing || !isScrollable) && styles.separatedFooter,
+            ]}
+          >
+            {footer}
+          </KeyboardStickyView>
         )}
       </View>
     </KeyboardAvoidingView>
@@ -74,11 +101,15 @@ export function Screen({
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
+  scrollContent: { flexGrow: 1, paddingBottom: CONTENT_END_PADDING },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
+    backgroundColor: colors.background,
+    borderTopWidth: sizes.border,
+    borderColor: colors.background,
   },
+  separatedFooter: { borderColor: colors.border },
 }));

@@ -27,7 +27,14 @@ export function StepScreen({
   return (
     <Screen
       margin="wide"
-      header={<View style={styles.header}>{hasBackButton && <BackButton />}</View>}
+      header={
+        hasBackButton && (
+          <View style={styles.header}>
+            <BackButton />
+          </View>
+        )
+      }
+      contentStyle={!hasBackButton && styles.headerlessContent}
       footer={footer}
     >
       <View style={styles.introduction}>
@@ -44,5 +51,6 @@ export function StepScreen({
 
 const styles = StyleSheet.create({
   header: { height: sizes.header, justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
+  headerlessContent: { paddingTop: sizes.header },
   introduction: { gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xxl },
 });
