@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,9 +6,16 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { opacities } from '../theme';
+import { createAnimatedComponent, useReducedMotion } from 'react-native-reanimated';
+import { opacities, PRESS_DURATION_MS } from '../theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+const AnimatedPressable = createAnimatedComponent(Pressable);
+const PRESS_TRANSITION = {
+  transitionProperty: 'opacity',
+  transitionDuration: PRESS_DURATION_MS,
+} as const;
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,10 +25,14 @@ export function Touchable({
   role = 'button',
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
   return (
-    <Pressable
+    <AnimatedPressable
       role={role}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[style, !isMotionReduced && PRESS_TRANSITION, isPressed && styles.pressed]}
       {...pressableProps}
     />
   );

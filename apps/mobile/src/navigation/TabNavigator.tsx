@@ -14,7 +14,7 @@ import { CallsScreen } from '../screens/calls/CallsScreen';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { ContactsScreen } from '../screens/contacts/ContactsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { sizes, typography, useColors } from '../theme';
+import { maxFontScales, sizes, typography, useColors, useFontScale } from '../theme';
 import type { TabParamList } from './routes';
 import { useDeviceReview } from './use-device-review';
 import { useNotificationNavigation } from './use-notification-navigation';
@@ -25,6 +25,9 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const fontScale = useFontScale(maxFontScales.fixedBox);
+  const fontSize = typography.caption.fontSize * fontScale;
+  const lineHeight = typography.caption.lineHeight * fontScale;
   // The tabs stay mounted at the bottom of the stack, so they handle requests from outside the app.
   useNotificationNavigation();
   useDeviceReview();
@@ -35,13 +38,13 @@ export function TabNavigator(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
-        // The bar has a fixed height, as the system's own tab bars do.
+        // The library's own scaling has no upper bound, and does not enlarge the bar.
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         // The library's default weight would select another face of the family.
-        tabBarLabelStyle: [typography.caption, { fontWeight: 'normal' }],
+        tabBarLabelStyle: [typography.caption, { fontWeight: 'normal', fontSize, lineHeight }],
         tabBarStyle: {
-          height: sizes.tabBar + insets.bottom,
+          height: sizes.tabBarIconArea + lineHeight + insets.bottom,
           borderTopWidth: sizes.border,
           elevation: 0,
         },

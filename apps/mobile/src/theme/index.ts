@@ -1,2 +1,3 @@
+export * from './font-scale';
 export * from './theme-context';
 export * from './tokens';

@@ -58,7 +58,7 @@ function createTextStyle(
   fontSize: number,
   lineHeight: number,
   trackingEm = 0,
-): TextStyle {
+): TextStyle & { fontSize: number; lineHeight: number } {
   return {
     fontFamily: fontFamilies[weight],
     fontSize,
@@ -114,7 +114,7 @@ export const sizes = {
   touchTarget: 44,
   button: 48,
   header: 56,
-  tabBar: 52,
+  tabBarIconArea: 36,
   settingsRow: 56,
   codeBox: 60,
   callControl: 64,
@@ -122,6 +122,7 @@ export const sizes = {
   localVideoWidth: 96,
   localVideoHeight: 128,
   compactScreenHeight: 640,
+  compactScreenWidth: 360,
   listRow: 68,
   largeCodeBox: 76,
   composerMaxHeight: 124,
@@ -129,6 +130,7 @@ export const sizes = {
   waveformHeight: 24,
   attachmentWidth: 240,
   illustration: 160,
+  minTextColumnWidth: 120,
   emptyStateButtonWidth: 220,
   emptyStateTextWidth: 280,
 } as const;
@@ -142,13 +144,23 @@ export const iconSizes = {
   huge: 96,
 } as const;
 
+export type IconSize = keyof typeof iconSizes;
+
 export const avatarSizes = { small: 32, regular: 40, medium: 56, large: 80, huge: 132 } as const;
 
 export const markSizes = { regular: 48, large: 88 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.4, scrim: 0.6 } as const;
 
-/** Upper bounds for the system's text size setting. */
-export const maxFontScales = { body: 2, headline: 1.3, fixedBox: 1.3 } as const;
+/** Upper bounds for the system's text size setting. `bar` is for headers and banners. */
+export const maxFontScales = {
+  body: 2,
+  title: 1.6,
+  bar: 1.5,
+  icon: 1.5,
+  headline: 1.3,
+  fixedBox: 1.3,
+} as const;
 
+export const PRESS_DURATION_MS = 100;
 export const TRANSITION_DURATION_MS = 240;
