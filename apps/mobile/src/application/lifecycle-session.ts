@@ -94,14 +94,14 @@ export function createLifecycleSession(dependencies: SessionDependencies): Lifec
       isClosed = true;
       if (signedInState) {
         const { services } = signedInState;
-        await waitWithTimeout('services.dispose', disposeAccountServices(services));
+        await waitWithTimeout('app.disposeServices', disposeAccountServices(services));
         // These two are disposed last, so a timeout leaves them running.
         void services.delivery.dispose();
         services.connection.dispose();
       }
       await Promise.all([
-        waitWithTimeout('storage.close', closeStorage()),
-        waitWithTimeout('database.close', database.closeDatabase()),
+        waitWithTimeout('app.closeStorage', closeStorage()),
+        waitWithTimeout('app.closeDatabase', database.closeDatabase()),
       ]);
       zeroDeviceKeys(keys);
     },

@@ -58,7 +58,7 @@ export function createLifecycle(adapters: PlatformAdapters): Lifecycle {
   let pendingWipe: Promise<void> | null = null;
 
   const revocationJob = createBackgroundJob({
-    name: 'revocations.send',
+    name: 'revocations.sendQueue',
     clock,
     diagnostics,
     run: () => sendQueuedRevocations(keyValueStorage, createApiClient({ serverUrl })),
@@ -85,7 +85,11 @@ export function createLifecycle(adapters: PlatformAdapters): Lifecycle {
 
     if (result.status !== 'locked') {
       const { temporary } = fileSystem.directories;
-      await recordFailure(diagnostics, 'app.emptyTemporary', emptyDirectory(fileSystem, temporary));
+      await recordFailure(
+        diagnostics,
+        'app.emptyTemporaryDirectory',
+        emptyDirectory(fileSystem, temporary),
+      );
       revocationJob.retryNow();
     }
     if (result.status === 'ready') await openSession(result.device);
@@ -103,7 +107,7 @@ export function createLifecycle(adapters: PlatformAdapters): Lifecycle {
       await settings.loadSettings();
       await session.openSession();
     } catch (error) {
-      diagnostics.recordError('session.open', error);
+      diagnostics.recordError('app.openSession', error);
       await closeSession();
       // A damaged page passes the open and fails at a query. Only `unreadable` offers to erase.
       setState({ status: isStorageFailure(error) ? 'unreadable' : 'unavailable' });

@@ -27,7 +27,7 @@ export function createReceiver(
   /** Keyed by sender and nonce, because a new connection repeats what is not yet acknowledged. */
   const pendingEnvelopes = new Map<string, Envelope>();
   const receiveJob = createBackgroundJob({
-    name: `${transport.kind}.receive`,
+    name: `${transport.kind}.receiveEnvelopes`,
     clock,
     diagnostics,
     run: drainPendingEnvelopes,
@@ -56,7 +56,7 @@ export function createReceiver(
     } catch (error) {
       const isRefuted = hasErrorCode(error, 'notFound') || error instanceof InvalidDeviceListError;
       if (!isRefuted) throw error;
-      diagnostics.recordError('envelope.unlistedSender', error);
+      diagnostics.recordError('delivery.discoverSender', error);
     }
   }
 

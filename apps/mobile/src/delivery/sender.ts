@@ -35,7 +35,7 @@ export function createSender(
   transport: Transport,
 ): { dispose: () => void } {
   const { clock, database, diagnostics, localDevice, outbox, sessions } = dependencies;
-  const jobOptions = { name: `${transport.kind}.send`, clock, diagnostics };
+  const jobOptions = { name: `${transport.kind}.sendEnvelopes`, clock, diagnostics };
   const dispatchJob = createBackgroundJob({ ...jobOptions, run: startQueues });
   const queueJobs = new Map<string, BackgroundJob>();
 

@@ -29,7 +29,7 @@ export function createPresenceSubscription(dependencies: Dependencies): Presence
   const { clock, connection, database, devices, diagnostics } = dependencies;
   const store = createStore(() => ({ isSynchronized: false }));
   const subscribeJob = createBackgroundJob({
-    name: 'devices.subscribe',
+    name: 'devices.subscribeToPresence',
     clock,
     diagnostics,
     run: subscribeToAccounts,

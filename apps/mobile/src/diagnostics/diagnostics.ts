@@ -13,6 +13,7 @@ export interface DiagnosticEntry {
 export interface Diagnostics {
   store: StoreApi<{ entries: DiagnosticEntry[] }>;
   recordEvent: (name: string) => void;
+  /** `name` identifies the failed operation, as `area.verbNoun`. */
   recordError: (name: string, error: unknown) => void;
 }
 

@@ -60,7 +60,7 @@ async function attemptLoad(
       : await initializeDevice(adapters, diagnostics);
     return { status: 'ready', device: await openDevice(adapters, keys) };
   } catch (error) {
-    diagnostics.recordError('keys.load', error);
+    diagnostics.recordError('keys.loadDeviceKeys', error);
     if (error instanceof KeystoreLockedError) return { status: 'locked' };
     if (error instanceof NewerEntryError || error instanceof NewerDatabaseError) {
       return { status: 'needsAppUpdate' };

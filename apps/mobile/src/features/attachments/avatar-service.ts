@@ -86,7 +86,7 @@ export function createAvatarService(dependencies: Dependencies): AvatarService {
         blobIdsByAccountId,
         imageUrisByBlobId: pick(imageUrisByBlobId, Object.values(blobIdsByAccountId)),
       })),
-    (error) => diagnostics.recordError('avatars.watch', error),
+    (error) => diagnostics.recordError('avatars.readBlobIds', error),
   );
 
   return {

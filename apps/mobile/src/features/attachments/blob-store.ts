@@ -63,7 +63,7 @@ export function createBlobStore(
 
   const hasNoOwner = and(isNull(blobs.messageSequence), isNull(blobs.avatarAccountId));
   const deletionJob = createQueryJob(dependencies, {
-    name: 'blobs.delete',
+    name: 'attachments.deleteBlobs',
     query: (reader) =>
       reader
         .select({ id: blobs.id })

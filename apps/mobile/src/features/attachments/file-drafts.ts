@@ -71,7 +71,11 @@ export async function createFileDraft(
       return { blobId: id, content: { kind: 'file', file, name, photo } };
     });
   } finally {
-    await recordFailure(dependencies.diagnostics, 'attachments.cleanUp', picked.deleteCopies());
+    await recordFailure(
+      dependencies.diagnostics,
+      'attachments.deleteCopies',
+      picked.deleteCopies(),
+    );
   }
 }
 

@@ -19,6 +19,10 @@ export async function runInTemporaryDirectory<Result>(
   try {
     return await work(directory);
   } finally {
-    await recordFailure(diagnostics, 'attachments.cleanUp', fileSystem.deletePath(directory));
+    await recordFailure(
+      diagnostics,
+      'attachments.deleteDirectory',
+      fileSystem.deletePath(directory),
+    );
   }
 }

@@ -34,7 +34,7 @@ export function createTransferQueue(
   let isDisposed = false;
 
   const job = createQueryJob(dependencies, {
-    name: 'blobs.transfer',
+    name: 'attachments.transferBlob',
     query: (reader) =>
       reader.select().from(blobs).where(condition).orderBy(blobs.messageSequence).limit(1),
     async run([blob]) {
@@ -54,7 +54,7 @@ export function createTransferQueue(
     } catch (error) {
       if (signal.aborted) return;
       if (hasErrorCode(error, 'noConnection') && attemptCount < MAX_ATTEMPT_COUNT) throw error;
-      dependencies.diagnostics.recordError('blobs.transfer', error);
+      dependencies.diagnostics.recordError('attachments.transferBlob', error);
       await failTransfer(blob, error);
     }
   }

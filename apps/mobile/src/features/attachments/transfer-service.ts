@@ -61,7 +61,7 @@ export function createTransferService(dependencies: Dependencies): TransferServi
     settings.store.subscribe(({ transportMode }, previousSettings) => {
       if (transportMode === previousSettings.transportMode) return;
       if (transportMode !== 'bluetoothOnly') resumeQueues();
-      else void recordFailure(diagnostics, 'blobs.holdTransfers', holdTransfers());
+      else void recordFailure(diagnostics, 'attachments.holdTransfers', holdTransfers());
     }),
   ];
   blobStore.onBeforeDelete(abortTransfer);

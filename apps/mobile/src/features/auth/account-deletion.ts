@@ -36,7 +36,7 @@ async function sendDeletionRequest({
     await api.deleteAccount();
     return 'deleted';
   } catch (error) {
-    diagnostics.recordError('account.delete', error);
+    diagnostics.recordError('account.requestDeletion', error);
     return hasErrorCode(error, 'unauthorized') ? 'failed' : 'pending';
   }
 }

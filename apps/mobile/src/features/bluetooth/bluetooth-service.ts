@@ -84,7 +84,7 @@ function isRunning(conditions: RadioConditions): boolean {
 }
 
 function startForegroundTask({ diagnostics, foregroundService }: Dependencies): Unsubscribe {
-  const name = 'bluetooth.foregroundTask';
+  const name = 'bluetooth.updateForegroundTask';
   void recordFailure(diagnostics, name, foregroundService.startTask('bluetooth'));
   return () => void recordFailure(diagnostics, name, foregroundService.stopTask('bluetooth'));
 }

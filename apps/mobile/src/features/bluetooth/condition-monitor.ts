@@ -83,7 +83,7 @@ export function createConditionMonitor(dependencies: ConditionDependencies): Con
     store,
     requestPermission: () => permissions.requestPermission('bluetooth').then(storePermission),
     reportScanError(error) {
-      diagnostics.recordError('bluetooth.scan', error);
+      diagnostics.recordError('bluetooth.scanForPeers', error);
       if (store.getState().isEnabled) store.setState({ hasScanFailed: true });
     },
     dispose() {

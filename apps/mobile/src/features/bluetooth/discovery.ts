@@ -62,7 +62,7 @@ export function startDiscovery(
     activeAddresses.add(address);
     maintainLink(address)
       .catch((error: unknown) => {
-        diagnostics.recordError('bluetooth.connect', error);
+        diagnostics.recordError('bluetooth.connectToPeer', error);
         backoff.recordFailure(address, 'failed');
       })
       .finally(() => activeAddresses.delete(address));
@@ -93,7 +93,7 @@ export function startDiscovery(
   const stopAdvertising = bluetoothRadio.startAdvertising({
     onConnection: acceptConnection,
     // A phone that cannot advertise still links, as the central.
-    onError: (error) => diagnostics.recordError('bluetooth.advertise', error),
+    onError: (error) => diagnostics.recordError('bluetooth.advertiseService', error),
   });
   let stopScan = startScan();
 

@@ -44,7 +44,7 @@ export function createContactMatchingService(dependencies: Dependencies): Contac
   const { addressBook, appState, clock, connection, database, diagnostics, permissions } =
     dependencies;
   const dailyJob = createBackgroundJob({
-    name: 'contacts.match',
+    name: 'contacts.matchNumbers',
     clock,
     diagnostics,
     run: matchIfDue,

@@ -64,7 +64,7 @@ export function createNotificationService(dependencies: Dependencies): Notificat
 
   /** Operations run in order, so that a cancellation cannot overtake its notification. */
   function enqueueOperation(operation: () => Promise<void>): void {
-    void recordFailure(diagnostics, 'Updating notifications', mutex.runExclusive(operation));
+    void recordFailure(diagnostics, 'notifications.updateDisplay', mutex.runExclusive(operation));
   }
 
   function enqueueIfPermitted(operation: () => Promise<void>): void {
@@ -117,7 +117,7 @@ export function createNotificationService(dependencies: Dependencies): Notificat
       onUnreadAdded: (event) => push.reportMessage(event),
       onUnreadCleared: (conversationId) =>
         enqueueOperation(() => localNotifications.cancelChatNotification(conversationId)),
-      onError: (error) => diagnostics.recordError('Counting unread messages', error),
+      onError: (error) => diagnostics.recordError('notifications.countUnreadMessages', error),
     }),
   ];
   enqueueOperation(() => push.register(sessionToken));

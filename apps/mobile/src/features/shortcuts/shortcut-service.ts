@@ -28,7 +28,7 @@ export function createShortcutService(dependencies: Dependencies): ShortcutServi
   let chosenContacts: ShortcutContact[] | undefined;
 
   const publishJob = createBackgroundJob({
-    name: 'Publishing shortcuts',
+    name: 'shortcuts.publishContacts',
     clock,
     diagnostics,
     run: () => assistantShortcuts.setContacts(chosenContacts ?? []),
@@ -39,7 +39,7 @@ export function createShortcutService(dependencies: Dependencies): ShortcutServi
       chosenContacts = contacts;
       publishJob.retryNow();
     },
-    (error) => diagnostics.recordError('Reading shortcuts', error),
+    (error) => diagnostics.recordError('shortcuts.readContacts', error),
   );
 
   return {

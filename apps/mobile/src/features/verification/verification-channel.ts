@@ -39,7 +39,7 @@ export function openVerificationChannel(
   const runId = generateRandomId(crypto);
   let peer: { deviceId: string; runId: string } | undefined;
   const announcementJob = createBackgroundJob({
-    name: 'verification.announce',
+    name: 'verification.announceReadiness',
     clock,
     diagnostics,
     run: () => database.runTransaction(announceRun),

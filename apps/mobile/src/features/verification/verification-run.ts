@@ -99,7 +99,7 @@ export function startVerificationRun(dependencies: RunDependencies): Verificatio
     try {
       outcome = binding?.exchange.receiveStep(step);
     } catch (error) {
-      diagnostics.recordError('verification.exchange', error);
+      diagnostics.recordError('verification.receiveStep', error);
       failRun('mismatch');
     }
     if (outcome) enterState({ status: 'comparing', digits: outcome.digits, isConfirmed: false });
@@ -110,7 +110,7 @@ export function startVerificationRun(dependencies: RunDependencies): Verificatio
     if (state.status !== 'comparing' || state.isConfirmed) return;
     enterState({ ...state, isConfirmed: true });
     capabilities.local = await nfc.getCapability().catch((error: unknown) => {
-      diagnostics.recordError('verification.nfc', error);
+      diagnostics.recordError('verification.getNfcCapability', error);
       return 'none' as const;
     });
     if (!hasStatus('comparing')) return;
@@ -134,7 +134,7 @@ export function startVerificationRun(dependencies: RunDependencies): Verificatio
         else if (hasStatus('tapping')) void finishRun();
       },
       onError(error) {
-        diagnostics.recordError('verification.nfc', error);
+        diagnostics.recordError('verification.exchangeNfcRecords', error);
         cancelTap();
       },
     });
@@ -157,7 +157,7 @@ export function startVerificationRun(dependencies: RunDependencies): Verificatio
       await saveVerification(outcome.peerFingerprints);
       enterState({ status: 'verified' });
     } catch (error) {
-      diagnostics.recordError('verification.save', error);
+      diagnostics.recordError('verification.saveFingerprints', error);
       enterState({ status: 'failed', reason: 'notSaved' });
     }
   }

@@ -141,7 +141,7 @@ export function createVoiceCheck(dependencies: VoiceCheckDependencies): VoiceChe
   }
 
   const job = createBackgroundJob({
-    name: 'voice.analyze',
+    name: 'voice.analyzeAudio',
     clock,
     diagnostics,
     run: analyzeQueuedAudio,
