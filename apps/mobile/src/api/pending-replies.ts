@@ -26,11 +26,11 @@ export function createPendingReplies<Reply>(
         resolveReply(key, null);
         onTimeout();
       });
-      const resolver = (reply: Reply | null): void => {
+      const handleReply = (reply: Reply | null): void => {
         cancelTimeout();
         resolve(reply);
       };
-      resolversByKey.set(key, [...(resolversByKey.get(key) ?? []), resolver]);
+      resolversByKey.set(key, [...(resolversByKey.get(key) ?? []), handleReply]);
     });
   }
 

@@ -37,18 +37,20 @@ export function runKeySchedule(
   transcript: CallTranscript,
 ): { offerer: RoleOutput; answerer: RoleOutput; chatKey: ChatKey } {
   const transcriptHash = hashTranscript(primitives, transcript);
-  const derive = (label: string, ...inputs: Uint8Array[]): Uint8Array =>
+  const deriveCallKey = (label: string, ...inputs: Uint8Array[]): Uint8Array =>
     deriveKey(primitives, { label, secrets: inputs, salt: transcriptHash });
 
   return runInSecretScope((track) => {
-    const sessionKey = track(derive('call/session-key', secrets.agreementSecret, secrets.pqSecret));
+    const sessionKey = track(
+      deriveCallKey('call/session-key', secrets.agreementSecret, secrets.pqSecret),
+    );
     const identitySecrets = [secrets.offererIdentitySecret, secrets.answererIdentitySecret];
 
     function deriveRoleOutput(role: 'offerer' | 'answerer'): RoleOutput {
-      const macKey = derive(`call/${role}/confirmation-key`, sessionKey, ...identitySecrets);
+      const macKey = deriveCallKey(`call/${role}/confirmation-key`, sessionKey, ...identitySecrets);
       return {
         mac: primitives.computeHmacSha256(track(macKey), transcriptHash),
-        mediaKey: derive(`call/${role}/media-key`, sessionKey),
+        mediaKey: deriveCallKey(`call/${role}/media-key`, sessionKey),
       };
     }
 
@@ -56,8 +58,8 @@ export function runKeySchedule(
       offerer: deriveRoleOutput('offerer'),
       answerer: deriveRoleOutput('answerer'),
       chatKey: {
-        id: hex.encode(derive('call/chat-key-id', sessionKey).subarray(0, ID_BYTES)),
-        key: derive('call/chat-key', sessionKey),
+        id: hex.encode(deriveCallKey('call/chat-key-id', sessionKey).subarray(0, ID_BYTES)),
+        key: deriveCallKey('call/chat-key', sessionKey),
       },
     };
   });

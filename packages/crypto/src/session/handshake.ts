@@ -79,7 +79,7 @@ export function createSession(
   assertBundleSignatures(peer, bundle);
 
   return runInSecretScope((track) => {
-    const agree = (privateKey: Uint8Array, publicKey: Uint8Array): Uint8Array =>
+    const computeSecret = (privateKey: Uint8Array, publicKey: Uint8Array): Uint8Array =>
       track(computeAgreementSecret(privateKey, publicKey));
     const ephemeral = generateAgreementKeyPair(primitives);
     const ephemeralKey = track(ephemeral.privateKey);
@@ -88,10 +88,10 @@ export function createSession(
     const secrets = {
       pqPrekeySecret: track(toPrekey.secret),
       pqIdentitySecret: track(toIdentity.secret),
-      dh1: agree(local.identity.agreementPrivateKey, signedPrekey.agreementPublicKey),
-      dh2: agree(ephemeralKey, getAgreementPublicKey(peer.publicKeys)),
-      dh3: agree(ephemeralKey, signedPrekey.agreementPublicKey),
-      dh4: oneTimePrekey && agree(ephemeralKey, oneTimePrekey.agreementPublicKey),
+      dh1: computeSecret(local.identity.agreementPrivateKey, signedPrekey.agreementPublicKey),
+      dh2: computeSecret(ephemeralKey, getAgreementPublicKey(peer.publicKeys)),
+      dh3: computeSecret(ephemeralKey, signedPrekey.agreementPublicKey),
+      dh4: oneTimePrekey && computeSecret(ephemeralKey, oneTimePrekey.agreementPublicKey),
     };
 
     const ratchetKeyPair = generateHybridKeyPair(primitives);
@@ -138,17 +138,17 @@ export function createResponderSession(
   const oneTimePrekey = context.oneTimePrekey && decodePrivatePrekey(context.oneTimePrekey);
 
   return runInSecretScope((track) => {
-    const agree = (privateKey: Uint8Array, publicKey: Uint8Array): Uint8Array =>
+    const computeSecret = (privateKey: Uint8Array, publicKey: Uint8Array): Uint8Array =>
       track(computeAgreementSecret(privateKey, publicKey));
     const { ephemeralPublicKey, prekeyCiphertext, identityCiphertext } = handshake;
     const pqPrekey = track(derivePqKeyPair((oneTimePrekey ?? signedPrekey).pqSeed).privateKey);
     const secrets = {
       pqPrekeySecret: track(decapsulateSecret(pqPrekey, prekeyCiphertext)),
       pqIdentitySecret: track(decapsulateSecret(local.identity.pqPrivateKey, identityCiphertext)),
-      dh1: agree(signedPrekey.agreementPrivateKey, getAgreementPublicKey(peer.publicKeys)),
-      dh2: agree(local.identity.agreementPrivateKey, ephemeralPublicKey),
-      dh3: agree(signedPrekey.agreementPrivateKey, ephemeralPublicKey),
-      dh4: oneTimePrekey && agree(oneTimePrekey.agreementPrivateKey, ephemeralPublicKey),
+      dh1: computeSecret(signedPrekey.agreementPrivateKey, getAgreementPublicKey(peer.publicKeys)),
+      dh2: computeSecret(local.identity.agreementPrivateKey, ephemeralPublicKey),
+      dh3: computeSecret(signedPrekey.agreementPrivateKey, ephemeralPublicKey),
+      dh4: oneTimePrekey && computeSecret(oneTimePrekey.agreementPrivateKey, ephemeralPublicKey),
     };
 
     const keys = deriveHandshakeKeys(primitives, secrets, {

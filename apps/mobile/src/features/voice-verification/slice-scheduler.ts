@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { throwIfAborted } from '../../platform/abort-signal';
 import type { Clock } from '../../platform/clock';
 import type { Computation } from './recognition/computation';
 
@@ -18,7 +19,7 @@ export function createSliceScheduler(clock: Clock): SliceScheduler {
       mutex.runExclusive(async () => {
         for (;;) {
           await clock.yieldToEventLoop();
-          if (signal?.aborted) throw new Error('the computation was aborted');
+          throwIfAborted(signal);
           const step = runSlice(clock, computation);
           if (step.done) return step.value;
         }
