@@ -27,13 +27,23 @@ export function Sheet(props: SheetProps): ReactElement {
   const { onClose } = props;
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  // React clears `modalRef` at unmount, and leaves this one set.
+  const presentedModalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    presentedModalRef.current = modalRef.current;
   }, []);
 
   useBackHandler(onClose);
+
+  function handleChange(index: number): void {
+    // The library ignores an unmount that precedes the opening animation, and opens the sheet.
+    if (index >= 0 && modalRef.current === null) {
+      presentedModalRef.current?.dismiss();
+    }
+  }
 
   function handleDismiss(): void {
     // The library also reports the end of the closing animation that follows an unmount, by which
@@ -55,6 +65,7 @@ export function Sheet(props: SheetProps): ReactElement {
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={handleChange}
       onDismiss={handleDismiss}
     >
       <SheetContent {...props} />
