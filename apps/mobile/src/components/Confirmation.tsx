@@ -21,6 +21,8 @@ interface ConfirmationProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Pass `false` for a notice that offers no choice. */
+  hasCancelButton?: boolean;
   /** Draws the confirm button in red and makes the cancel button the primary one. */
   isDestructive?: boolean;
   isPending?: boolean;
@@ -37,6 +39,7 @@ export function Confirmation({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  hasCancelButton = true,
   isDestructive = false,
   isPending = false,
   error,
@@ -90,7 +93,7 @@ export function Confirmation({
           </View>
         ) : (
           <View style={styles.buttons}>
-            <Button variant="secondary" {...cancelProps} />
+            {hasCancelButton && <Button variant="secondary" {...cancelProps} />}
             <Button {...confirmProps} />
           </View>
         )}
@@ -105,5 +108,5 @@ const useStyles = createStylesHook((colors) => ({
   modal: { justifyContent: 'flex-end', margin: 0 },
   panel: { flexGrow: 0, backgroundColor: colors.background },
   content: { gap: spacing.md, paddingHorizontal: spacing.xxl },
-  buttons: { gap: spacing.sm },
+  buttons: { gap: spacing.sm, paddingTop: spacing.sm },
 }));

@@ -33,7 +33,7 @@ export function RecordButton({ conversationId }: { conversationId: string }): Re
       <Confirmation
         isVisible={isPermissionDenied}
         title="Allow the microphone"
-        message="To record a voice note, turn on the microphone for Alcove in Settings."
+        message="Alcove needs the microphone to record a voice note. You can allow it in your phone’s settings."
         confirmLabel="Open Settings"
         cancelLabel="Not now"
         onConfirm={openSettings}

@@ -22,11 +22,17 @@ const PREVIEW_ASPECT_RATIO = 3 / 2;
 interface SendFileSheetProps {
   conversation: Conversation;
   state: FileDraftState;
+  onChooseAnother: () => void;
   onClose: () => void;
 }
 
 /** Shows what was picked and who will receive it. Nothing leaves the phone before Send. */
-export function SendFileSheet({ conversation, state, onClose }: SendFileSheetProps): ReactElement {
+export function SendFileSheet({
+  conversation,
+  state,
+  onChooseAnother,
+  onClose,
+}: SendFileSheetProps): ReactElement {
   const styles = useStyles();
   const { attachments } = useServices();
   const [sendDraft, isSending] = useAsyncAction(async () => {
@@ -38,7 +44,10 @@ export function SendFileSheet({ conversation, state, onClose }: SendFileSheetPro
     return (
       <Sheet title="Can’t send this file" onClose={onClose}>
         <FieldMessage error={state.message} />
-        <Button variant="secondary" label="OK" onPress={onClose} />
+        <View style={styles.buttons}>
+          <Button variant="secondary" label="Cancel" onPress={onClose} />
+          <Button label="Choose another" onPress={onChooseAnother} />
+        </View>
       </Sheet>
     );
   }

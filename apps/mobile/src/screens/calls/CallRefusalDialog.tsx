@@ -13,6 +13,7 @@ interface RefusalText {
   message: string;
   confirmLabel: string;
   isDestructive?: boolean;
+  hasCancelButton?: boolean;
 }
 
 // Accepting a key change also releases queued messages, so a locked phone must not offer it.
@@ -81,7 +82,7 @@ function describeRefusal(refusal: CallRefusal): RefusalText {
     case 'permissionDenied':
       return {
         title: `Allow the ${refusal.permission}`,
-        message: `Alcove needs the ${refusal.permission} for this call. You can allow it in your phone’s Settings.`,
+        message: `Alcove needs the ${refusal.permission} for this call. You can allow it in your phone’s settings.`,
         confirmLabel: 'Open Settings',
       };
     case 'offline':
@@ -116,12 +117,14 @@ function describeRefusal(refusal: CallRefusal): RefusalText {
         title: `${name} can’t be reached`,
         message: 'They aren’t signed in to Alcove on any phone.',
         confirmLabel: 'OK',
+        hasCancelButton: false,
       };
     case 'leftGroup':
       return {
         title: 'You left this group',
         message: 'To make a group call, choose a different set of people.',
         confirmLabel: 'OK',
+        hasCancelButton: false,
       };
   }
 }

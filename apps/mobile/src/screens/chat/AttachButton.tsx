@@ -16,11 +16,13 @@ import { ShareLocationSheet } from '../location/ShareLocationSheet';
 /** The composer's button for everything that is not typed or spoken. */
 export function AttachButton({ conversation }: { conversation: Conversation }): ReactElement {
   const [openSheet, setOpenSheet] = useState<'menu' | 'location' | null>(null);
+  const [fileSource, setFileSource] = useState<FileSource>('documents');
   const closeSheet = (): void => setOpenSheet(null);
   const fileDraft = useFileDraft(useServices().attachments.prepareFile);
 
   function pickFile(source: FileSource): void {
     closeSheet();
+    setFileSource(source);
     fileDraft.pickFile(source);
   }
 
@@ -38,6 +40,7 @@ export function AttachButton({ conversation }: { conversation: Conversation }): 
         <SendFileSheet
           conversation={conversation}
           state={fileDraft.state}
+          onChooseAnother={() => fileDraft.pickFile(fileSource)}
           onClose={fileDraft.discardDraft}
         />
       )}

@@ -18,7 +18,7 @@ const ACCESS_TEXTS = {
       'Allow Contacts in your phone’s settings to find people you know, or add them by number.',
   },
   limited: {
-    title: 'Alcove sees some of your contacts',
+    title: 'Some contacts aren’t shared',
     message: 'To find more people, share more contacts in your phone’s settings, then check again.',
   },
 };

@@ -4,6 +4,7 @@ import { StepScreen } from '../../components/StepScreen';
 import type { StartupFailure } from '../../keys/load-device-keys';
 import { useLifecycle } from '../../store/app-context';
 import { useAsyncAction } from '../../store/use-async-action';
+import { CopyDiagnosticsButton } from '../settings/CopyDiagnosticsButton';
 import { EraseButton } from './EraseButton';
 
 type FailureStatus = StartupFailure['status'];
@@ -34,7 +35,7 @@ const EXPLANATIONS: Record<
     overline: 'Update needed',
     title: 'Update Alcove to continue.',
     description:
-      'A newer version of Alcove saved the keys and messages on this phone. They are untouched, and will open once you update.',
+      'A newer version of Alcove saved the keys and messages on this phone. They are untouched. Update Alcove from your app store to open them. Don’t uninstall it: that erases them.',
   },
 };
 
@@ -47,7 +48,9 @@ export function StartupFailureScreen({ status }: { status: FailureStatus }): Rea
       footer={
         <>
           {status === 'unreadable' && <EraseButton />}
-          {status !== 'needsAppUpdate' && (
+          {status === 'needsAppUpdate' ? (
+            <CopyDiagnosticsButton />
+          ) : (
             <Button label="Try again" isLoading={isRetrying} onPress={retryStartup} />
           )}
         </>
