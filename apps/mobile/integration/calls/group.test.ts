@@ -71,6 +71,18 @@ it('goes on between two when the caller leaves', async () => {
   expect([first, second].map(countAudiblePeers)).toEqual([1, 1]);
 });
 
+it('sends the hang-up of a participant who has removed the caller as a contact', async () => {
+  const removedCaller = await harness.createTestClient();
+  await connectCall(removedCaller, [first, second]);
+  removedCaller.services.calls.leaveCall();
+  await waitUntilDelivered(harness, [removedCaller, first, second]);
+  await first.services.contacts.removeContact(removedCaller.accountId);
+
+  first.services.calls.leaveCall();
+
+  await expect.poll(() => getCall(second)?.endReason).toBe('hungUp');
+});
+
 it('ends the open invitations when the caller leaves', async () => {
   await startCall(caller, [first, second]);
   await answerCall(first);

@@ -1,6 +1,7 @@
 import { and, desc, eq } from 'drizzle-orm';
 import type { Reader, Transaction } from '../../database/database';
 import { calls, type CallRecord } from '../../database/schema/calls';
+import { accounts } from '../../database/schema/devices';
 import { messages } from '../../database/schema/messages';
 import type { Clock } from '../../platform/clock';
 import { readConversation, type Conversation } from '../messaging/conversation-queries';
@@ -52,6 +53,8 @@ export async function storeCallRecord(
     return;
   }
   const callerId = setup.caller.accountId;
+  // The caller was removed during the call. A failed insert would also roll back the hang-up.
+  if ((await transaction.$count(accounts, eq(accounts.id, callerId))) === 0) return;
   const messageSequence = await conversations.addLocalMessage(transaction, {
     conversationId: setup.conversationId,
     senderId: callerId,
