@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useAvatarUri } from '../store/use-avatar-uri';
-import { avatarSizes, createStylesHook, sizes, type TextVariant } from '../theme';
+import { avatarSizes, createStylesHook, sizes, type IconSize, type TextVariant } from '../theme';
 import { getInitials } from './formatting/names';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,6 +16,14 @@ const INITIALS_VARIANTS: Record<AvatarSize, TextVariant> = {
   medium: 'titleLarge',
   large: 'headlineSmall',
   huge: 'displayMedium',
+};
+
+const ICON_SIZES: Record<AvatarSize, IconSize> = {
+  small: 'medium',
+  regular: 'medium',
+  medium: 'regular',
+  large: 'large',
+  huge: 'large',
 };
 
 interface AvatarProps {
@@ -39,7 +47,7 @@ export function Avatar(props: AvatarProps): ReactElement {
       style={[styles.avatar, { width: avatarSizes[size], height: avatarSizes[size] }]}
     >
       {initials === '' ? (
-        <Icon icon={isGroup ? Users : User} size="medium" />
+        <Icon icon={isGroup ? Users : User} size={ICON_SIZES[size]} />
       ) : (
         <Text variant={INITIALS_VARIANTS[size]} allowFontScaling={false}>
           {initials}

@@ -1,7 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { createStylesHook, sizes, spacing, TRANSITION_DURATION_MS } from '../theme';
+import {
+  createStylesHook,
+  maxFontScales,
+  sizes,
+  spacing,
+  TRANSITION_DURATION_MS,
+  useFontScale,
+} from '../theme';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -20,6 +28,8 @@ interface BannerProps {
 /** A full-width strip that reports an ongoing state. */
 export function Banner({ message, icon, tone = 'accent', action }: BannerProps): ReactElement {
   const styles = useStyles();
+  // The action wraps onto its own line when it would leave the message less than this width.
+  const flexBasis = sizes.minTextColumnWidth * useFontScale(maxFontScales.bar);
   return (
     <Animated.View
       role="status"
@@ -30,10 +40,16 @@ export function Banner({ message, icon, tone = 'accent', action }: BannerProps):
       {icon && (
         <Icon icon={icon} size="small" color={tone === 'accent' ? 'accentText' : 'danger'} />
       )}
-      <Text variant="bodySmall" style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextLink {...action} />}
+      <View style={styles.content}>
+        <Text
+          variant="bodySmall"
+          maxFontSizeMultiplier={maxFontScales.bar}
+          style={[styles.message, { flexBasis }]}
+        >
+          {message}
+        </Text>
+        {action && <TextLink {...action} maxFontScale={maxFontScales.bar} />}
+      </View>
     </Animated.View>
   );
 }
@@ -45,11 +61,19 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
     marginBottom: sizes.border,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
     backgroundColor: colors.surface,
     borderLeftWidth: sizes.stripe,
   },
   accent: { borderColor: colors.accent },
   danger: { borderColor: colors.danger },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 }));

@@ -15,14 +15,12 @@ interface DigitGroupsProps {
 /** A key code or safety number, in groups of five digits. */
 export function DigitGroups({ label, digits, columnCount = 3 }: DigitGroupsProps): ReactElement {
   const groups = digits.match(DIGIT_GROUP_PATTERN) ?? [];
+  // Rounded down, because fractional widths can add up to more than one line.
+  const minWidth = `${Math.floor(100 / columnCount)}%` as const;
   return (
     <View accessible role="group" aria-label={`${label}: ${groups.join(' ')}`} style={styles.grid}>
       {groups.map((group, index) => (
-        <Text
-          key={index}
-          variant="digits"
-          style={[styles.group, { minWidth: `${100 / columnCount}%` }]}
-        >
+        <Text key={index} variant="digits" style={[styles.group, { minWidth }]}>
           {group}
         </Text>
       ))}

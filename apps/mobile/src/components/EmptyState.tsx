@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../theme';
+import { sizes, spacing, useHasLargeText } from '../theme';
 import { Button, type ButtonAction } from './Button';
 import { Heading } from './Heading';
 import { Mark } from './Mark';
@@ -20,17 +20,18 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <Mark />
+      {!hasLargeText && <Mark />}
       <Heading variant="titleLarge" align="center">
         {title}
       </Heading>
-      <Text color="textSecondary" align="center" style={styles.message}>
+      <Text color="textSecondary" align="center" style={!hasLargeText && styles.narrowMessage}>
         {message}
       </Text>
       <View style={styles.actions}>
@@ -49,6 +50,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.xxl,
   },
-  message: { maxWidth: sizes.emptyStateTextWidth },
+  narrowMessage: { maxWidth: sizes.emptyStateTextWidth },
   actions: { minWidth: sizes.emptyStateButtonWidth, gap: spacing.sm, marginTop: spacing.md },
 });

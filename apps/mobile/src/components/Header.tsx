@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStylesHook, sizes, spacing } from '../theme';
+import { createStylesHook, maxFontScales, sizes, spacing } from '../theme';
 import { BackButton } from './BackButton';
 import { Heading } from './Heading';
 
@@ -22,7 +22,13 @@ export function Header({ title, actions, onBack }: HeaderProps): ReactElement {
     <View style={styles.header}>
       <BackButton onPress={onBack} />
       <View style={styles.title}>
-        {typeof title === 'string' ? <Heading variant="titleMedium">{title}</Heading> : title}
+        {typeof title === 'string' ? (
+          <Heading variant="titleMedium" maxFontSizeMultiplier={maxFontScales.bar}>
+            {title}
+          </Heading>
+        ) : (
+          title
+        )}
       </View>
       {actions}
     </View>

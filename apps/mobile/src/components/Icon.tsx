@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { iconSizes, useColors, type ColorName } from '../theme';
+import { useColors, useIconSize, type ColorName, type IconSize } from '../theme';
 
 const STROKE_WIDTH = 1.5;
 
 interface IconProps {
   icon: LucideIcon;
-  size?: keyof typeof iconSizes;
+  size?: IconSize;
   color?: ColorName;
   /** The accessible name. Without it the icon is decorative. */
   label?: string;
@@ -20,11 +20,12 @@ export function Icon({
   label,
 }: IconProps): ReactElement {
   const colors = useColors();
+  const scaledSize = useIconSize(size);
   const isDecorative = label === undefined;
   return (
     <View role="img" accessible={!isDecorative} aria-hidden={isDecorative} aria-label={label}>
       <Glyph
-        size={iconSizes[size]}
+        size={scaledSize}
         color={colors[color]}
         strokeWidth={STROKE_WIDTH}
         strokeLinecap="square"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import type { BadgeState } from '../devices/badge-state';
-import { iconSizes, spacing, useColors } from '../theme';
+import { spacing, useColors, useIconSize, type IconSize } from '../theme';
 import { Text } from './Text';
 
 const SHIELD_PATH = 'M3 2h18v14l-9 6.5L3 16z';
@@ -24,7 +24,7 @@ export const BADGE_LABELS: Record<BadgeState, string> = {
 
 interface SecurityBadgeProps {
   state: BadgeState;
-  size?: keyof typeof iconSizes;
+  size?: IconSize;
   /** Shows the state's name beside the shield. */
   hasLabel?: boolean;
 }
@@ -35,11 +35,12 @@ export function SecurityBadge({
   hasLabel = false,
 }: SecurityBadgeProps): ReactElement {
   const colors = useColors();
+  const scaledSize = useIconSize(size);
   const { path, isFilled } = SYMBOLS[state];
   const color = colors[state];
   return (
     <View accessible role="img" aria-label={BADGE_LABELS[state]} style={styles.badge}>
-      <Svg width={iconSizes[size]} height={iconSizes[size]} viewBox="0 0 24 24">
+      <Svg width={scaledSize} height={scaledSize} viewBox="0 0 24 24">
         <Path d={SHIELD_PATH} fill={isFilled ? color : 'none'} stroke={color} strokeWidth={2} />
         <Path
           d={path}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStylesHook, sizes, spacing } from '../theme';
+import { createStylesHook, maxFontScales, sizes, spacing } from '../theme';
 import { Text } from './Text';
 
 /** A small outlined label: an organization or an algorithm. */
@@ -8,7 +8,12 @@ export function Tag({ label }: { label: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.tag}>
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.fixedBox}
+      >
         {label}
       </Text>
     </View>
@@ -17,7 +22,7 @@ export function Tag({ label }: { label: string }): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   tag: {
-    maxWidth: '45%',
+    maxWidth: '100%',
     minHeight: sizes.counter,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

@@ -3,13 +3,14 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { maxFontScales, typography, useColors, type ColorName, type TextVariant } from '../theme';
 
 // At twice their size, these would break words in the middle on a narrow phone.
-const LARGE_VARIANTS: TextVariant[] = [
-  'displayLarge',
-  'displayMedium',
-  'displaySmall',
-  'headlineLarge',
-  'headlineSmall',
-];
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  displayLarge: maxFontScales.headline,
+  displayMedium: maxFontScales.headline,
+  displaySmall: maxFontScales.headline,
+  headlineLarge: maxFontScales.headline,
+  headlineSmall: maxFontScales.headline,
+  titleLarge: maxFontScales.title,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,9 +28,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        LARGE_VARIANTS.includes(variant) ? maxFontScales.headline : maxFontScales.body
-      }
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? maxFontScales.body}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

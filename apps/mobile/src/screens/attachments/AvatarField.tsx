@@ -38,7 +38,7 @@ export function AvatarField({ form, name }: { form: AvatarForm; name: string }):
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  links: { flexShrink: 1 },
+  links: { flexShrink: 1, alignItems: 'flex-start' },
   // Tall enough for both links, so that the fields below stay still when the second appears.
   row: {
     minHeight: 2 * sizes.touchTarget,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
-import { sizes, spacing } from '../../theme';
+import { maxFontScales, sizes, spacing } from '../../theme';
 
 interface CallHeaderProps {
   status: ReactNode;
@@ -13,7 +13,13 @@ export function CallHeader({ status, leading, trailing }: CallHeaderProps): Reac
   return (
     <View style={styles.header}>
       {leading}
-      <Text variant="labelSmall" color="accentText" align="center" style={styles.status}>
+      <Text
+        variant="labelSmall"
+        color="accentText"
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.bar}
+        style={styles.status}
+      >
         {status}
       </Text>
       {trailing}

@@ -6,7 +6,7 @@ import { ListRow } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { isMissedCall, type CallHistoryEntry } from '../../features/calls/call-records';
 import { useHourCycle } from '../../store/hour-cycle-context';
-import { createStylesHook, sizes, spacing } from '../../theme';
+import { createStylesHook, sizes, spacing, useHasLargeText } from '../../theme';
 import { ConversationAvatar } from '../chats/ConversationAvatar';
 import { describeCallRecord } from './call-text';
 import { CallButton } from './CallButtons';
@@ -20,13 +20,14 @@ interface CallHistoryRowProps {
 
 export function CallHistoryRow({ entry, now, onPress }: CallHistoryRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const hourCycle = useHourCycle();
   const { record, startedAt, conversation } = entry;
   return (
     // The button is beside the row, because a screen reader cannot reach one inside it.
     <View style={styles.container}>
       <ListRow
-        leading={<ConversationAvatar conversation={conversation} />}
+        leading={!hasLargeText && <ConversationAvatar conversation={conversation} />}
         title={<NameWithBadge name={conversation.title} badgeState={conversation.badgeState} />}
         subtitle={
           <View style={styles.subtitle}>

@@ -6,7 +6,7 @@ import { SecurityBadge } from '../../components/SecurityBadge';
 import { Text } from '../../components/Text';
 import { selectLeastTrustedState } from '../../devices/badge-state';
 import type { Contact } from '../../features/contacts/contact-queries';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useHasLargeText } from '../../theme';
 
 interface CallIdentityProps {
   /** One person, or the members of a group. */
@@ -18,17 +18,20 @@ interface CallIdentityProps {
 export function CallIdentity({ contacts, children }: CallIdentityProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < sizes.compactScreenHeight;
+  const hasLargeText = useHasLargeText();
   const contact = contacts.length === 1 ? contacts[0] : undefined;
   const title = contact?.displayName ?? 'Group call';
 
   if (contacts.length === 0) return <View style={styles.identity} />;
   return (
     <View style={styles.identity}>
-      <Avatar
-        accountId={contact?.accountId ?? null}
-        name={title}
-        size={isCompact || !contact ? 'large' : 'huge'}
-      />
+      {!hasLargeText && (
+        <Avatar
+          accountId={contact?.accountId ?? null}
+          name={title}
+          size={isCompact || !contact ? 'medium' : 'huge'}
+        />
+      )}
       <Text
         role="heading"
         variant={isCompact || !contact ? 'titleLarge' : 'headlineLarge'}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getInitials } from '../../components/formatting/names';
 import { Text } from '../../components/Text';
-import { createStylesHook, sizes, spacing, type ColorName } from '../../theme';
+import { createStylesHook, maxFontScales, sizes, spacing, type ColorName } from '../../theme';
 
 interface CallTileProps {
   name: string;
@@ -33,7 +33,11 @@ export function CallTile({
       </View>
       <View style={styles.labels}>
         {title}
-        <Text variant="bodySmall" color={captionColor}>
+        <Text
+          variant="bodySmall"
+          color={captionColor}
+          maxFontSizeMultiplier={maxFontScales.fixedBox}
+        >
           {caption}
         </Text>
       </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import type { LocalMediaState } from '../../features/calls/call-store';
 import { useOwnProfile } from '../../store/use-own-profile';
-import { spacing } from '../../theme';
+import { maxFontScales, spacing } from '../../theme';
 import { CallTile } from './CallTile';
 import { LocalVideo } from './LocalVideo';
 import type { Participant } from './participants';
@@ -47,7 +47,7 @@ function OwnTile({ localMedia }: { localMedia: LocalMediaState }): ReactElement 
     <CallTile
       name={name}
       title={
-        <Text variant="labelLarge" numberOfLines={1}>
+        <Text variant="labelLarge" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.fixedBox}>
           {name}
         </Text>
       }

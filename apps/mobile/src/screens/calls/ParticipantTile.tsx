@@ -4,6 +4,7 @@ import { NameWithBadge } from '../../components/NameWithBadge';
 import { Touchable } from '../../components/Touchable';
 import type { VoiceStatus } from '../../features/voice-verification/voice-check';
 import { useAdapters } from '../../store/app-context';
+import { maxFontScales } from '../../theme';
 import { CallTile } from './CallTile';
 import type { Participant } from './participants';
 import { useVoiceStatus } from './use-voice-status';
@@ -45,7 +46,13 @@ export function ParticipantTile({
       >
         <CallTile
           name={contact.displayName}
-          title={<NameWithBadge name={contact.displayName} badgeState={contact.badgeState} />}
+          title={
+            <NameWithBadge
+              name={contact.displayName}
+              badgeState={contact.badgeState}
+              maxFontSizeMultiplier={maxFontScales.fixedBox}
+            />
+          }
           caption={describeParticipant(participant, voiceStatus)}
           captionColor={isWarning ? 'danger' : undefined}
           isHighlighted={isHighlighted}

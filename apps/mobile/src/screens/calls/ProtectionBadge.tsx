@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { SecurityBadge } from '../../components/SecurityBadge';
 import { useAnnouncement } from '../../components/use-announcement';
+import { useHasLargeText } from '../../theme';
 import { CallPanel } from './CallPanel';
 import { ExplanationSheet } from './ExplanationSheet';
 
@@ -28,6 +29,7 @@ const SECTIONS = [
 /** The top-level badge. Render it only while the call is protected: its sheet goes with it. */
 export function ProtectionBadge(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   useAnnouncement(TITLE);
   return (
     <>
@@ -35,7 +37,8 @@ export function ProtectionBadge(): ReactElement {
         symbol={<SecurityBadge state="verified" size="large" />}
         color="verified"
         title={TITLE}
-        message="Identity and double post-quantum confirmed"
+        // In large text the summary would push the contact's name off the screen.
+        message={hasLargeText ? 'Tap for details' : 'Identity and double post-quantum confirmed'}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Header } from '../../components/Header';
 import { NameWithBadge } from '../../components/NameWithBadge';
 import { BADGE_LABELS } from '../../components/SecurityBadge';
@@ -44,17 +44,25 @@ interface ChatTitleProps {
 function ChatTitle({ conversation, onPress }: ChatTitleProps): ReactElement {
   const { title, badgeState } = conversation;
   const transport = useConversationTransport(conversation);
+  const { width, fontScale } = useWindowDimensions();
+  // A compact header has room only for the name, the badge and the transport.
+  const isCompact = width / fontScale < sizes.compactScreenWidth;
   return (
     <Touchable accessibilityHint="Opens details" onPress={onPress} style={styles.title}>
-      <ConversationAvatar conversation={conversation} size="small" />
+      {!isCompact && <ConversationAvatar conversation={conversation} size="small" />}
       <View style={styles.labels}>
-        <NameWithBadge name={title} badgeState={badgeState} variant="titleMedium" />
+        <NameWithBadge
+          name={title}
+          badgeState={badgeState}
+          variant="titleMedium"
+          maxFontSizeMultiplier={maxFontScales.bar}
+        />
         <Text
           variant="labelSmall"
           color="textSecondary"
           maxFontSizeMultiplier={maxFontScales.fixedBox}
         >
-          {badgeState === 'verified' && `${BADGE_LABELS.verified} · `}
+          {!isCompact && badgeState === 'verified' && `${BADGE_LABELS.verified} · `}
           {TRANSPORT_LABELS[transport]}
         </Text>
       </View>

@@ -33,9 +33,10 @@ export function ChatScreen({ route }: MainScreenProps<'Chat'>): ReactElement {
       isScrollable={false}
       header={<ChatHeader conversation={conversation} />}
     >
-      <StatusBanners conversationId={conversation.id} />
-      <OutOfRangeBanner conversation={conversation} />
-      <ChatCallBanner conversation={conversation} />
+      <StatusBanners conversationId={conversation.id}>
+        <OutOfRangeBanner conversation={conversation} />
+        <ChatCallBanner conversation={conversation} />
+      </StatusBanners>
       <MessageList conversation={conversation} />
       <ChatFooter conversation={conversation} />
     </Screen>

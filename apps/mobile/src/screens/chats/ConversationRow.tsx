@@ -8,7 +8,7 @@ import { ListRow } from '../../components/Row';
 import { Text } from '../../components/Text';
 import type { ConversationSummary } from '../../features/messaging/conversation-queries';
 import { useHourCycle } from '../../store/hour-cycle-context';
-import { createStylesHook, sizes, spacing } from '../../theme';
+import { createStylesHook, maxFontScales, sizes, spacing, useHasLargeText } from '../../theme';
 import { getConversationPreview } from './conversation-preview';
 import { ConversationAvatar } from './ConversationAvatar';
 
@@ -26,13 +26,14 @@ export function ConversationRow({
   onLongPress,
 }: ConversationRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const hourCycle = useHourCycle();
   const { title, badgeState, lastMessage, unreadCount } = conversation;
   const isUndelivered =
     lastMessage?.status === 'failed' || lastMessage?.status === 'awaitingChoice';
   return (
     <ListRow
-      leading={<ConversationAvatar conversation={conversation} />}
+      leading={!hasLargeText && <ConversationAvatar conversation={conversation} />}
       title={<NameWithBadge name={title} badgeState={badgeState} />}
       subtitle={
         <Text variant="bodySmall" color="textSecondary" align="left" numberOfLines={1}>
@@ -49,7 +50,11 @@ export function ConversationRow({
           )}
           {unreadCount > 0 && (
             <View accessible role="img" aria-label={`${unreadCount} unread`} style={styles.counter}>
-              <Text variant="labelMedium" color="onAccent">
+              <Text
+                variant="labelMedium"
+                color="onAccent"
+                maxFontSizeMultiplier={maxFontScales.fixedBox}
+              >
                 {unreadCount}
               </Text>
             </View>

@@ -26,8 +26,14 @@ export function ContactDetailsScreen({ route }: MainScreenProps<'ContactDetails'
   const contact = useContact(accountId);
   useDeviceListRefresh(accountId);
   return (
-    <Screen header={<Header title="Contact" />}>
-      <StatusBanners />
+    <Screen
+      header={
+        <>
+          <Header title="Contact" />
+          <StatusBanners />
+        </>
+      }
+    >
       {contact ? <ContactDetails contact={contact} /> : <Spinner />}
     </Screen>
   );

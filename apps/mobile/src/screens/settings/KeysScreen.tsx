@@ -18,7 +18,7 @@ import { KeyCheck } from './KeyCheck';
 export function KeysScreen(): ReactElement {
   const summary = useAsyncValue(useLifecycle().getKeySummary);
   return (
-    <Screen header={<Header title="Keys on this phone" />} footer={<KeyCheck />}>
+    <Screen header={<Header title="Keys on this phone" />}>
       <View style={styles.introduction}>
         <Heading>{'Made here.\nKept here.'}</Heading>
         <Text color="textSecondary">
@@ -39,17 +39,23 @@ export function KeysScreen(): ReactElement {
       />
       <SettingsRow
         title="Conversation keys"
-        subtitle={
-          summary && `${formatCount(summary.sessionCount, 'device')} · a new key for every message`
-        }
+        subtitle={summary && describeSessions(summary.sessionCount)}
       />
       <SettingsRow
         title="Storage key"
         subtitle="Locks messages and voice profiles here"
         trailing={<Tag label="AES-256" />}
       />
+      <View style={styles.check}>
+        <KeyCheck />
+      </View>
     </Screen>
   );
+}
+
+function describeSessions(sessionCount: number): string {
+  const devices = sessionCount === 0 ? 'None yet' : formatCount(sessionCount, 'device');
+  return `${devices} · a new key for every message`;
 }
 
 const styles = StyleSheet.create({
@@ -58,5 +64,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xxl,
     paddingBottom: spacing.sm,
+  },
+  // Not a fixed footer, because a long result in large text would cover the content.
+  check: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
   },
 });

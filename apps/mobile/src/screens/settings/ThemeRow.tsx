@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
 import { useLifecycle, useSettings } from '../../store/app-context';
 import { useAsyncAction } from '../../store/use-async-action';
 import { createStylesHook, sizes, spacing } from '../../theme';
@@ -17,6 +18,7 @@ export function ThemeRow(): ReactElement {
   const [updateSettings] = useAsyncAction(useLifecycle().settings.updateSettings);
   return (
     <View style={styles.row}>
+      <Text variant="labelLarge">Theme</Text>
       <SegmentedControl
         label="Theme"
         options={THEME_OPTIONS}
@@ -29,6 +31,7 @@ export function ThemeRow(): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   row: {
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderBottomWidth: sizes.border,

@@ -15,39 +15,43 @@ export function WelcomeScreen({ navigation }: SignUpScreenProps<'Welcome'>): Rea
   return (
     <Screen
       margin="wide"
-      contentStyle={styles.content}
       footer={
-        <>
-          <View style={styles.keyStatus}>
-            <Icon icon={KeyRound} size="small" color="accentText" />
-            <Text variant="bodySmall" color="textSecondary" style={styles.keyStatusText}>
-              Your keys were created on this phone
-            </Text>
-          </View>
-          <Button
-            label="Continue with phone number"
-            onPress={() => navigation.navigate('PhoneNumber')}
-          />
-        </>
+        <Button
+          label="Continue with phone number"
+          onPress={() => navigation.navigate('PhoneNumber')}
+        />
       }
     >
-      <Mark size="large" />
-      <Heading variant="displayLarge">Alcove</Heading>
-      <Text variant="subtitle" color="textSecondary" align="center">
-        {'Calls and messages that\nonly your phones can open.'}
-      </Text>
+      <View style={styles.brand}>
+        <Mark size="large" />
+        <Heading variant="displayLarge">Alcove</Heading>
+        <Text variant="subtitle" color="textSecondary" align="center">
+          {'Calls and messages that\nonly your phones can open.'}
+        </Text>
+      </View>
+      <View style={styles.keyStatus}>
+        <Icon icon={KeyRound} size="small" color="accentText" />
+        <Text variant="bodySmall" color="textSecondary" style={styles.keyStatusText}>
+          Your keys were created on this phone
+        </Text>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  brand: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingVertical: spacing.lg,
+  },
   keyStatus: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingBottom: spacing.sm,
   },
   keyStatusText: { flexShrink: 1 },
 });
