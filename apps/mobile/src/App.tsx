@@ -26,7 +26,7 @@ export function App({ lifecycle, adapters }: AppDependencies): ReactElement {
             <ThemeContext value={theme === 'system' ? systemTheme : theme}>
               <ErrorBoundary
                 FallbackComponent={CrashScreen}
-                onError={(error) => lifecycle.diagnostics.recordError('screen.render', error)}
+                onError={(error) => lifecycle.diagnostics.recordError('app.renderScreen', error)}
               >
                 <ToastProvider>
                   <HourCycleProvider>

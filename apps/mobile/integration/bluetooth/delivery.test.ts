@@ -188,7 +188,7 @@ describe('between two linked phones that are also online', () => {
 
     const status = sender.services.bluetooth.transport.sendEnvelope(envelope);
 
-    await expect.poll(() => recipient.readLog()).toContain('bluetooth.link: LinkError');
+    await expect.poll(() => recipient.readLog()).toContain('bluetooth.exchangeFrames: LinkError');
     sender.clock.advanceTime(2 * LINK_IDLE_TIMEOUT_MS);
     expect(await status).toBe('retry');
   });

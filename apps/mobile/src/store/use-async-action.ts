@@ -20,7 +20,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
-      diagnostics.recordError('screen.action', error);
+      diagnostics.recordError('screen.runAction', error);
       (onError ?? showToast)(getErrorMessage(error));
     } finally {
       setPendingCount((count) => count - 1);

@@ -10,7 +10,9 @@ export function useAsyncValue<Value>(loadValue: () => Promise<Value>): Value | u
   const [value, setValue] = useState<Value>();
 
   useEffect(() => {
-    loadValue().then(setValue, (error: unknown) => diagnostics.recordError('screen.load', error));
+    loadValue().then(setValue, (error: unknown) =>
+      diagnostics.recordError('screen.loadValue', error),
+    );
   }, [diagnostics, loadValue]);
 
   return value;

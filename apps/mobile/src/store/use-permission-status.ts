@@ -20,7 +20,7 @@ export function usePermissionStatus(
         setStatus((previous) =>
           previous === 'blocked' && result === 'denied' ? previous : result,
         ),
-      (error: unknown) => diagnostics.recordError('Checking a permission', error),
+      (error: unknown) => diagnostics.recordError('screen.checkPermission', error),
     );
   }, [diagnostics, isAppActive, name, permissions]);
 

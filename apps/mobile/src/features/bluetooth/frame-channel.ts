@@ -30,7 +30,7 @@ export function createFrameChannel(
   let activityCount = 0;
 
   function closeWithError(error: unknown): void {
-    diagnostics.recordError('bluetooth.link', error);
+    diagnostics.recordError('bluetooth.exchangeFrames', error);
     connection.closeConnection();
   }
 

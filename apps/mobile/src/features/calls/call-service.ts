@@ -61,7 +61,7 @@ export function createCallService(dependencies: Dependencies): CallService {
     if (call?.callId !== callId || call.phase !== 'ringing') return;
     if (kind === 'declineCall') actions.leaveCall();
     // After a refusal the app is open at the ringing call, whose Accept button explains it.
-    else void recordFailure(diagnostics, 'call.accept', actions.acceptCall(callId));
+    else void recordFailure(diagnostics, 'call.acceptInvitation', actions.acceptCall(callId));
   }
 
   return {
