@@ -11,7 +11,7 @@ const REQUIRED_SETTINGS = {
   TURN_SECRET: 'b'.repeat(32),
 };
 
-function parseWith(overrides: Record<string, string>) {
+function parseProductionSettings(overrides: Record<string, string>) {
   return parseSettings(productionSettingsSchema, { ...REQUIRED_SETTINGS, ...overrides });
 }
 
@@ -23,17 +23,20 @@ describe('production settings', () => {
   });
 
   it('uses the default for an empty value', () => {
-    expect(parseWith({ HOST: '', PORT: ' ' })).toMatchObject({ HOST: '127.0.0.1', PORT: 3000 });
+    expect(parseProductionSettings({ HOST: '', PORT: ' ' })).toMatchObject({
+      HOST: '127.0.0.1',
+      PORT: 3000,
+    });
   });
 
   it('splits a list at commas', () => {
-    expect(parseWith({}).TURN_URLS).toHaveLength(2);
+    expect(parseProductionSettings({}).TURN_URLS).toHaveLength(2);
   });
 
   it('accepts a plain HTTP gateway on loopback', () => {
     const SMS_GATEWAY_URL = 'http://127.0.0.1:8080/send';
 
-    expect(parseWith({ SMS_GATEWAY_URL })).toMatchObject({ SMS_GATEWAY_URL });
+    expect(parseProductionSettings({ SMS_GATEWAY_URL })).toMatchObject({ SMS_GATEWAY_URL });
   });
 
   it.each([
@@ -47,6 +50,6 @@ describe('production settings', () => {
     ['FILE_QUOTA_BYTES', '10GB'],
     ['REDIS_URL', '127.0.0.1'],
   ])('refuses %s=%s', (name, value) => {
-    expect(() => parseWith({ [name]: value })).toThrow(`${name} must`);
+    expect(() => parseProductionSettings({ [name]: value })).toThrow(`${name} must`);
   });
 });

@@ -12,7 +12,7 @@ import {
   sortByDeviceId,
   startCall,
 } from './call-steps';
-import { resetCalls, waitUntilDelivered } from './reset-calls';
+import { resetCalls, waitForEmptyQueues } from './reset-calls';
 
 const harness = setUpHarness();
 let offerer: TestClient;
@@ -132,7 +132,7 @@ describe('a message sent in a call', () => {
   it("does not decrypt without the call's chat key", async () => {
     const recipient = await harness.createTestClient();
     await connectCall(offerer, [recipient]);
-    await waitUntilDelivered(harness, [offerer, recipient]);
+    await waitForEmptyQueues(harness, [offerer, recipient]);
     await recipient.services.database.runTransaction((transaction) =>
       transaction.update(chatKeys).set({ key: new Uint8Array(32) }),
     );

@@ -16,7 +16,7 @@ import {
   waitForMesh,
   waitUntilRinging,
 } from './call-steps';
-import { resetCalls, waitUntilDelivered } from './reset-calls';
+import { resetCalls, waitForEmptyQueues } from './reset-calls';
 
 const harness = setUpHarness();
 let caller: TestClient;
@@ -50,7 +50,7 @@ it(
     await Promise.all([...invitees, ninth].map(answerCall));
     await waitForMesh(participants);
     await ninth.goOnline();
-    await waitUntilDelivered(harness, [ninth, caller]);
+    await waitForEmptyQueues(harness, [ninth, caller]);
 
     const sendKeys = participants.flatMap(listConnections).map(({ keys }) => String(keys?.sendKey));
     expect(new Set(sendKeys).size).toBe(2 * 28);
@@ -75,7 +75,7 @@ it('sends the hang-up of a participant who has removed the caller as a contact',
   const removedCaller = await harness.createTestClient();
   await connectCall(removedCaller, [first, second]);
   removedCaller.services.calls.leaveCall();
-  await waitUntilDelivered(harness, [removedCaller, first, second]);
+  await waitForEmptyQueues(harness, [removedCaller, first, second]);
   await first.services.contacts.removeContact(removedCaller.accountId);
 
   first.services.calls.leaveCall();

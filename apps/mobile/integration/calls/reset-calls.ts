@@ -6,7 +6,7 @@ import { waitUntil, type Harness, type TestClient } from '../harness';
 export async function resetCalls(harness: Harness, clients: TestClient[]): Promise<void> {
   await Promise.all(clients.map((client) => client.goOnline()));
   for (const client of clients) client.services.calls.leaveCall();
-  await waitUntilDelivered(harness, clients);
+  await waitForEmptyQueues(harness, clients);
   for (const { services } of clients) {
     services.calls.leaveCall();
     for (const { id } of await services.conversations.watchConversations().getValue()) {
@@ -16,7 +16,7 @@ export async function resetCalls(harness: Harness, clients: TestClient[]): Promi
 }
 
 /** Waits until `clients` have nothing left to send, and the relay holds nothing for them. */
-export async function waitUntilDelivered(harness: Harness, clients: TestClient[]): Promise<void> {
+export async function waitForEmptyQueues(harness: Harness, clients: TestClient[]): Promise<void> {
   const deviceIds = clients.map(({ deviceId }) => deviceId);
   await waitUntil(async () => {
     for (const client of clients) {

@@ -17,7 +17,7 @@ import {
   waitForMesh,
   waitUntilRinging,
 } from './call-steps';
-import { resetCalls, waitUntilDelivered } from './reset-calls';
+import { resetCalls, waitForEmptyQueues } from './reset-calls';
 
 const harness = setUpHarness();
 let caller: TestClient;
@@ -65,7 +65,7 @@ describe('a ringing call', () => {
     await waitUntilRinging(callee);
 
     await harness.advanceTime(CALL_RINGING_TIMEOUT_MS);
-    await waitUntilDelivered(harness, [caller, callee]);
+    await waitForEmptyQueues(harness, [caller, callee]);
 
     expect(await listEndReasons(caller)).toEqual(['unanswered']);
     expect(await listMessages(callee, caller.accountId)).toMatchObject([
@@ -106,7 +106,7 @@ describe('a missed call that never rings', () => {
   async function expectOneSilentMissedCall(deliverCall: () => Promise<void>): Promise<void> {
     const startRingtone = vi.spyOn(callee.adapters.callMedia.inCallManager, 'startRingtone');
     await deliverCall();
-    await waitUntilDelivered(harness, [caller, callee]);
+    await waitForEmptyQueues(harness, [caller, callee]);
     await harness.advanceTime(CALL_PROBE_TIMEOUT_MS);
 
     expect(await listEndReasons(callee)).toEqual(['missed']);
@@ -117,7 +117,7 @@ describe('a missed call that never rings', () => {
   async function callOfflineCallee(): Promise<void> {
     await callee.goOffline();
     await startCall(caller, [callee]);
-    await waitUntilDelivered(harness, [caller]);
+    await waitForEmptyQueues(harness, [caller]);
   }
 
   it('results from a hang-up just after the invitation', () =>
@@ -210,7 +210,7 @@ describe('a refused call', () => {
     onTestFinished(() => callee.services.contacts.setBlocked(caller.accountId, false));
 
     await startCall(caller, [callee]);
-    await waitUntilDelivered(harness, [caller, callee]);
+    await waitForEmptyQueues(harness, [caller, callee]);
 
     expect(getCall(callee)).toBeNull();
   });
@@ -224,7 +224,7 @@ describe('a third person', () => {
     await startCall(third, [callee]);
 
     await expect.poll(() => getCall(third)?.endReason).toBe('busy');
-    await waitUntilDelivered(harness, [third, callee]);
+    await waitForEmptyQueues(harness, [third, callee]);
     expect(await listEndReasons(callee)).toEqual(['missed', null]);
   });
 

@@ -23,7 +23,7 @@ interface Flow {
 const harness = setUpHarness();
 
 /** Runs the flow on a new client, and resolves the storage operations that it started. */
-async function runOnce(flow: Flow, injectFault?: (faults: FaultInjector) => void) {
+async function runFlowOnce(flow: Flow, injectFault?: (faults: FaultInjector) => void) {
   const client = await flow.prepareClient();
   let startIndex = 0;
   await flow.runFlow(client, (faults) => {
@@ -39,13 +39,13 @@ function isSchemaStatement(operation = ''): boolean {
 }
 
 async function injectAtEveryOperation(fault: Fault, flow: Flow): Promise<void> {
-  const { operations } = await runOnce(flow);
+  const { operations } = await runFlowOnce(flow);
   expect(operations).not.toEqual([]);
 
   for (const [index, operation] of operations.entries()) {
     // A migration's statements share one transaction, so the first stands for those after it.
     if (isSchemaStatement(operation) && isSchemaStatement(operations[index - 1])) continue;
-    const run = await runOnce(flow, (faults) => faults.injectFault(index, fault));
+    const run = await runFlowOnce(flow, (faults) => faults.injectFault(index, fault));
     try {
       expect(run.client.adapters.faults.hasPendingFault()).toBe(false);
       await flow.assertRecovery(run.client, index);

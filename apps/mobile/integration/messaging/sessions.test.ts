@@ -10,7 +10,7 @@ async function listPrekeyIds(client: TestClient, kind: 'signed' | 'oneTime') {
   return (await client.executeSql('SELECT id FROM prekeys WHERE kind = ?', [kind])).flat();
 }
 
-async function relaunchAfter(client: TestClient, durationMs: number) {
+async function relaunchAppAfterSleep(client: TestClient, durationMs: number) {
   client.clock.simulateSleep(durationMs);
   await client.launchApp();
 }
@@ -143,7 +143,7 @@ describe('prekeys', () => {
     const client = await harness.createTestClient();
     const [oldId] = await listPrekeyIds(client, 'signed');
 
-    await relaunchAfter(client, 7 * DAY_MS);
+    await relaunchAppAfterSleep(client, 7 * DAY_MS);
 
     const newId = await waitUntil(async () => {
       const { signedPrekeyId } = await client.services.api.getPrekeyStatus();
@@ -155,12 +155,12 @@ describe('prekeys', () => {
   it('deletes a signed prekey 37 days after it was replaced', async () => {
     const client = await harness.createTestClient();
     const [oldId] = await listPrekeyIds(client, 'signed');
-    await relaunchAfter(client, 7 * DAY_MS);
+    await relaunchAppAfterSleep(client, 7 * DAY_MS);
     await waitUntil(
       async () => (await client.executeSql('SELECT 1 FROM prekeys WHERE retired_at'))[0],
     );
 
-    await relaunchAfter(client, 37 * DAY_MS);
+    await relaunchAppAfterSleep(client, 37 * DAY_MS);
     await client.waitUntilConnected();
 
     expect(await listPrekeyIds(client, 'signed')).not.toContain(oldId);

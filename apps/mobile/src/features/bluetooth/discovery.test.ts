@@ -86,7 +86,7 @@ describe('two phones that know each other', () => {
 });
 
 describe('a phone that the other does not know', () => {
-  async function meetUnknownPhone() {
+  async function discoverUnknownPhone() {
     const [phone, unknownPhone] = [startPhone(), startPhone()];
     unknownPhone.addPeer(phone);
     await exchangeAdvertisements(phone, unknownPhone);
@@ -94,7 +94,7 @@ describe('a phone that the other does not know', () => {
   }
 
   it('gets no link', async () => {
-    const [phone, unknownPhone] = await meetUnknownPhone();
+    const [phone, unknownPhone] = await discoverUnknownPhone();
 
     expect([...phone.listLinkRoles(), ...unknownPhone.listLinkRoles()]).toEqual([]);
     expect(phone.radio.controller.countConnections()).toBe(0);
@@ -104,7 +104,7 @@ describe('a phone that the other does not know', () => {
     [0, UNKNOWN_PEER_RETRY_DELAY_MS - 1],
     [1, UNKNOWN_PEER_RETRY_DELAY_MS],
   ])('is connected to %i more times after %i ms', async (expectedCount, elapsedMs) => {
-    const [phone, unknownPhone] = await meetUnknownPhone();
+    const [phone, unknownPhone] = await discoverUnknownPhone();
     const connect = vi.spyOn(phone.radio.manager, 'connectToDevice');
 
     phone.clock.advanceTime(elapsedMs);
@@ -114,7 +114,7 @@ describe('a phone that the other does not know', () => {
   });
 
   it('is linked as soon as it becomes known', async () => {
-    const [phone, unknownPhone] = await meetUnknownPhone();
+    const [phone, unknownPhone] = await discoverUnknownPhone();
 
     phone.addPeer(unknownPhone);
 
