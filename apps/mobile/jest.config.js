@@ -1,15 +1,18 @@
-// Name prefixes of the packages that ship Flow or ES modules, which Jest cannot load untransformed.
-const TRANSFORMED_PACKAGES = [
-  '@?react-native',
-  '@react-navigation',
+// Name prefixes of the packages that ship ES modules or TypeScript, which Jest cannot load as they are.
+// Babel takes minutes to transform them on a fresh clone, and esbuild takes seconds.
+const ESBUILD_PACKAGES = [
   '@exodus',
-  '@gorhom',
   '@noble',
+  '@react-navigation',
   '@scure',
   '@shopify',
   'lucide-react-native',
   'nanoevents',
-];
+  'react-native-(gesture-handler|reanimated|screens|svg|worklets)',
+].join('|');
+// These need Babel, for Flow or for the worklets plugin.
+const BABEL_PACKAGES = '@?react-native|@gorhom';
+const ESBUILD_TRANSFORM = require.resolve('./jest.esbuild-transform.js');
 
 module.exports = {
   preset: '@react-native/jest-preset',
@@ -22,8 +25,12 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
     './jest.setup.js',
   ],
-  transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  transform: {
+    [`node_modules/(${ESBUILD_PACKAGES})/.+\\.(m?js|tsx?)$`]: ESBUILD_TRANSFORM,
+    // The preset's Babel transform remains for the app's components.
+    '^(?!.*node_modules).+\\.ts$': ESBUILD_TRANSFORM,
+  },
+  transformIgnorePatterns: [`node_modules/(?!${ESBUILD_PACKAGES}|${BABEL_PACKAGES})`],
   // React Native loads its modules lazily, so the first render also pays for transforming them.
   testTimeout: 120_000,
 };
