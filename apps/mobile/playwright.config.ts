@@ -27,7 +27,7 @@ process.env.E2E_RUN_ID ??= String(process.pid);
 export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   args: [
-    '--use-fake-device-for-media-stream',
+    '--use-fake-device-for-media-stream=fps=5',
     '--use-fake-ui-for-media-stream',
     '--allow-loopback-in-peer-connection',
     '--autoplay-policy=no-user-gesture-required',

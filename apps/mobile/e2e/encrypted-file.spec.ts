@@ -11,6 +11,7 @@ import {
   pressButton,
   requestCode,
   sendText,
+  startChat,
 } from './support/flows';
 import { createTestPhoto, GPS_LATITUDE } from './support/test-photo';
 
@@ -45,9 +46,12 @@ test('a 2 MB PDF opens intact, and the relay stores only ciphertext', async ({
   expect(blob.includes(PDF_HEADER)).toBe(false);
 });
 
-test('a file over the limit is refused with its size', async ({ signUp }, testInfo) => {
-  const [sender, recipient] = await Promise.all([signUp('Sender'), signUp('Recipient')]);
-  await connectUsers(sender, recipient);
+test('a file over the limit is refused with its size', async ({
+  signUp,
+  createAccount,
+}, testInfo) => {
+  const sender = await signUp('Sender');
+  await startChat(sender, await createAccount('Recipient'));
   const path = testInfo.outputPath('archive.zip');
   await writeFile(path, '');
   await truncate(path, 120 * MEGABYTE);

@@ -1,24 +1,26 @@
 import { LIVE_LOCATION_UPDATE_INTERVAL_MS, MINUTE_MS } from '@alcove/protocol';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
-import { connectUsers, getMessage, pressButton, sendText, type User } from './support/flows';
+import { connectUsers, getMessage, pressButton, sendText, startChat } from './support/flows';
 
-let sender: User;
-let recipient: User;
-
-test.beforeEach(async ({ signUp }) => {
-  [sender, recipient] = await Promise.all([signUp('Sender'), signUp('Recipient')]);
-  await connectUsers(sender, recipient);
-  await pressButton(sender, 'Attach');
-  await pressButton(sender, 'Location');
-  await expect(sender.page.getByRole('heading', { name: 'Share location' })).toBeInViewport();
-});
+async function openLocationSheet(device: Device): Promise<void> {
+  await pressButton(device, 'Attach');
+  await pressButton(device, 'Location');
+  await expect(device.page.getByRole('heading', { name: 'Share location' })).toBeInViewport();
+}
 
 async function setLatitude(device: Device, latitude: number): Promise<void> {
   await device.runControl('setPosition', { latitude, longitude: 9, accuracyMeters: 8 });
 }
 
-test('the recipient sees updates until Stop, and then an ended share', async ({ advanceTime }) => {
+test('the recipient sees updates until Stop, and then an ended share', async ({
+  signUp,
+  advanceTime,
+}) => {
+  const [sender, recipient] = await Promise.all([signUp('Sender'), signUp('Recipient')]);
+  await connectUsers(sender, recipient);
+  await openLocationSheet(sender);
+
   await pressButton(sender, 'Share live for 1 hour');
   await expect(getMessage(recipient, 'Live')).toContainText('38.89511, -77.03637');
   for (const latitude of [41, 42, 43, 44]) {
@@ -37,7 +39,12 @@ test('the recipient sees updates until Stop, and then an ended share', async ({ 
   await expect(getMessage(recipient, 'Live location ended')).toContainText('44.00000');
 });
 
-test('no duration exceeds 24 hours', async () => {
+test('no duration exceeds 24 hours', async ({ signUp, createAccount }) => {
+  const sender = await signUp('Sender');
+  await startChat(sender, await createAccount('Recipient'));
+
+  await openLocationSheet(sender);
+
   await expect(sender.page.getByRole('radio')).toHaveText([
     '15 min',
     '1 hour',
@@ -46,7 +53,10 @@ test('no duration exceeds 24 hours', async () => {
   ]);
 });
 
-test('a location shows as coordinates, and its map loads only on a tap', async () => {
+test('a location shows as coordinates, and its map loads only on a tap', async ({ signUp }) => {
+  const [sender, recipient] = await Promise.all([signUp('Sender'), signUp('Recipient')]);
+  await connectUsers(sender, recipient);
+  await openLocationSheet(sender);
   const map = recipient.page.getByRole('img', { name: 'Map at 38.89511, -77.03637' });
   await pressButton(sender, /^Send current location/);
   await expect(getMessage(recipient, '38.89511, -77.03637')).toBeVisible();
@@ -57,7 +67,13 @@ test('a location shows as coordinates, and its map loads only on a tap', async (
   await expect(map).toBeVisible();
 });
 
-test('sharing is disabled while the location permission is denied', async () => {
+test('sharing is disabled while the location permission is denied', async ({
+  signUp,
+  createAccount,
+}) => {
+  const sender = await signUp('Sender');
+  await startChat(sender, await createAccount('Recipient'));
+  await openLocationSheet(sender);
   const { page } = sender;
   await expect(page.getByText('Accurate to 12 m')).toBeVisible();
 

@@ -6,6 +6,7 @@ import {
   openTab,
   pressButton,
   sendText,
+  startChat,
   type User,
 } from './support/flows';
 
@@ -52,6 +53,15 @@ test.describe('with a contact', () => {
     await pressButton(user, 'Call');
 
     await expect(acceptButton).toBeVisible();
+  });
+});
+
+test.describe('with a contact who is offline', () => {
+  let user: User;
+
+  test.beforeEach(async ({ signUp, createAccount }) => {
+    user = await signUp('Speaker');
+    await startChat(user, await createAccount('Front Desk'));
   });
 
   test('an unknown name opens the picker', async () => {

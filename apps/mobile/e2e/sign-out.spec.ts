@@ -37,9 +37,12 @@ test('sign-out erases the keys, and signing back in creates new ones', async ({
   expect(await readKeyCode(user)).not.toBe(previousKeyCode);
 });
 
-test('an offline sign-out warns about unsent messages and still erases', async ({ signUp }) => {
-  const [sender, recipient] = await Promise.all([signUp('Sender'), signUp('Recipient')]);
-  await startChat(sender, recipient);
+test('an offline sign-out warns about unsent messages and still erases', async ({
+  signUp,
+  createAccount,
+}) => {
+  const sender = await signUp('Sender');
+  await startChat(sender, await createAccount('Recipient'));
   await sender.runControl('setOnline', false);
   await sendText(sender, 'unsent');
 

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { connectUsers, pressButton } from './support/flows';
+import { connectUsers, pressButton, startChat } from './support/flows';
 import { installMediaProbes } from './support/media-probes';
 
 const TONE_FREQUENCY_HZ = 1_000;
@@ -40,9 +40,12 @@ test('a recorded tone plays on the other side, from the chosen position', async 
   );
 });
 
-test('without the microphone, recording offers the system settings', async ({ signUp }) => {
-  const [sender, recipient] = await Promise.all([signUp('Sender'), signUp('Recipient')]);
-  await connectUsers(sender, recipient);
+test('without the microphone, recording offers the system settings', async ({
+  signUp,
+  createAccount,
+}) => {
+  const sender = await signUp('Sender');
+  await startChat(sender, await createAccount('Recipient'));
   await sender.runControl('setPermission', 'microphone', 'blocked');
 
   await pressButton(sender, 'Record voice note');

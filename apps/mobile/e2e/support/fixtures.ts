@@ -1,9 +1,10 @@
+import { signUpDevice } from '@alcove/api/test-device';
 import { TEST_LOGIN_PHONES } from '@alcove/api/test-logins';
 import { startTestServer, type TestServer } from '@alcove/api/testing';
 import { test as base, expect, type WebError } from '@playwright/test';
 import type { OperatingSystem } from '../../src/platform/device-info';
 import { openDevice, type Device } from './device';
-import type { User } from './flows';
+import type { Account, User } from './flows';
 import { createWindowPool, type WindowPool } from './window-pool';
 
 interface SignUpOptions {
@@ -21,6 +22,8 @@ interface Fixtures {
   openDevice: (operatingSystem?: OperatingSystem) => Promise<Device>;
   /** Opens a new installation, signed up and at the Chats list. It skips the sign-up screens. */
   signUp: (displayName: string, options?: SignUpOptions) => Promise<User>;
+  /** Registers a contact that runs no app, for a test in which nothing has to arrive. */
+  createAccount: (displayName: string) => Promise<Account>;
   /** Advances the clocks of the relay and of every device. */
   advanceTime: (durationMs: number) => Promise<void>;
 }
@@ -79,6 +82,13 @@ export const test = base.extend<Fixtures, { windowPool: WindowPool }>({
       const user = { ...(await openDevice(options.operatingSystem)), displayName, phoneE164 };
       await user.runControl('signUp', phoneE164, displayName);
       return user;
+    });
+  },
+
+  async createAccount({ server }, provide) {
+    await provide(async (displayName) => {
+      const { phone } = await signUpDevice(server);
+      return { displayName, phoneE164: phone };
     });
   },
 

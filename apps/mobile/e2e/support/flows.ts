@@ -4,10 +4,12 @@ import { expect, type Locator } from '@playwright/test';
 import type { TabParamList } from '../../src/navigation/routes';
 import type { Device } from './device';
 
-export interface User extends Device {
+export interface Account {
   displayName: string;
   phoneE164: string;
 }
+
+export interface User extends Account, Device {}
 
 export async function pressButton({ page }: Device, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
@@ -52,7 +54,7 @@ export async function openTab({ page }: Device, name: keyof TabParamList): Promi
 }
 
 /** Adds a contact by number, under their display name, and leaves their chat open. */
-export async function addContact(device: Device, contact: User): Promise<void> {
+export async function addContact(device: Device, contact: Account): Promise<void> {
   await openTab(device, 'Contacts');
   await pressButton(device, 'New contact');
   await fillField(device, 'Phone number', contact.phoneE164);
@@ -62,7 +64,7 @@ export async function addContact(device: Device, contact: User): Promise<void> {
 }
 
 /** Has the result of `addContact`, and skips the New contact screen. */
-export async function startChat(device: Device, contact: User): Promise<void> {
+export async function startChat(device: Device, contact: Account): Promise<void> {
   const conversationId = await device.runControl(
     'addContact',
     contact.phoneE164,
