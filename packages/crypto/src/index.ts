@@ -58,7 +58,6 @@ export {
   type PendingCallAnswer,
   type PendingCallOffer,
 } from './call/key-exchange';
-export type { CallAnswer, CallConfirmation, CallOffer } from './call/messages';
 
 export {
   createFileDecryptor,

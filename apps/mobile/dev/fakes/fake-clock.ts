@@ -11,7 +11,7 @@ export class FakeClock implements Clock {
   private readonly timers = new Set<Timer>();
   private time: number;
 
-  constructor(startTime: number = Date.now()) {
+  constructor(startTime = Date.now()) {
     this.time = startTime;
   }
 

@@ -16,13 +16,12 @@ import type { PlatformAdapters } from '../../platform/platform-adapters';
 import {
   toAuthFailure,
   toVerifyFailure,
-  type AuthFailure,
   type RequestCodeResult,
   type VerifyCodeResult,
 } from './auth-results';
 import { readLocalAccount, replaceLocalAccount, updateLocalAccount } from './local-account';
 
-export type { AuthFailure, RequestCodeResult, VerifyCodeResult };
+export type { RequestCodeResult, VerifyCodeResult };
 
 export interface AuthService {
   requestCode: (phoneE164: string) => Promise<RequestCodeResult>;
