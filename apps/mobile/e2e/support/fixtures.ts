@@ -1,7 +1,7 @@
 import { signUpDevice } from '@alcove/api/test-device';
 import { TEST_LOGIN_PHONES } from '@alcove/api/test-logins';
 import { startTestServer, type TestServer } from '@alcove/api/testing';
-import { test as base, expect, type WebError } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import type { OperatingSystem } from '../../src/platform/device-info';
 import { openDevice, type Device } from './device';
 import type { Account, User } from './flows';
