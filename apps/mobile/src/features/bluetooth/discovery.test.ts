@@ -113,6 +113,21 @@ describe('a phone that the other does not know', () => {
     expect(connect).toHaveBeenCalledTimes(expectedCount);
   });
 
+  it('is linked if it becomes known during a handshake', async () => {
+    const phone = startPhone(({ radio }) => (radio.peripheral.canAdvertise = false));
+    const unknownPhone = startPhone();
+    unknownPhone.addPeer(phone);
+    const { startTimer } = phone.clock;
+
+    // A handshake starts its timeout just after it has read the known peers.
+    vi.spyOn(phone.clock, 'startTimer').mockImplementation((delayMs, callback) => {
+      if (delayMs === LINK_HANDSHAKE_TIMEOUT_MS) phone.addPeer(unknownPhone);
+      return startTimer(delayMs, callback);
+    });
+
+    await expect.poll(phone.listLinkRoles).toEqual(['central']);
+  });
+
   it('is linked as soon as it becomes known', async () => {
     const [phone, unknownPhone] = await discoverUnknownPhone();
 

@@ -30,6 +30,7 @@ export function startDiscovery(
   const backoff = createAddressBackoff(clock);
   const connections = new Set<BluetoothConnection>();
   const activeAddresses = new Set<string>();
+  let addedPeerCount = 0;
   let isStopped = false;
 
   async function openLink(connection: BluetoothConnection): Promise<Authentication> {
@@ -47,11 +48,13 @@ export function startDiscovery(
       connection.closeConnection();
       return;
     }
+    const previousAddedPeerCount = addedPeerCount;
     const result = await openLink(connection);
     if (result.status === 'authenticated') {
       backoff.recordSuccess(address);
       await result.link.connection.closed;
-    } else {
+    } else if (addedPeerCount === previousAddedPeerCount) {
+      // A handshake does not try a peer that was added after it began.
       backoff.recordFailure(address, result.status);
     }
   }
@@ -89,7 +92,10 @@ export function startDiscovery(
   }
 
   // An address that was unknown may belong to the new peer.
-  const removePeerListener = onPeerAdded(backoff.clearFailures);
+  const removePeerListener = onPeerAdded(() => {
+    addedPeerCount += 1;
+    backoff.clearFailures();
+  });
   const stopAdvertising = bluetoothRadio.startAdvertising({
     onConnection: acceptConnection,
     // A phone that cannot advertise still links, as the central.
