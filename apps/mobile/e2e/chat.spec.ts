@@ -118,14 +118,16 @@ test('a chat reopens the next day with its dated history and its draft', async (
   await expect(getMessage(sender, 'unfinished').getByRole('heading')).toHaveText('Today');
 });
 
-test('copying and deleting act on this device only', async ({ context }) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await sendText(sender, 'first');
-  await sendText(sender, 'second');
-  await openChat(recipient, 'Sender');
-  await expect(getMessage(recipient, 'second')).toBeVisible();
+test.describe('a chat with two messages', () => {
+  test.beforeEach(async () => {
+    await sendText(sender, 'first');
+    await sendText(sender, 'second');
+    await openChat(recipient, 'Sender');
+    await expect(getMessage(recipient, 'second')).toBeVisible();
+  });
 
-  await test.step('copy a message', async () => {
+  test('copies a message', async ({ context }) => {
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
     await getMessage(sender, 'first').getByRole('button').click();
     await pressButton(sender, 'Copy');
     await expect
@@ -133,14 +135,15 @@ test('copying and deleting act on this device only', async ({ context }) => {
       .toBe('first');
   });
 
-  await test.step('delete a message', async () => {
+  test('deletes a message on this device only', async () => {
     await getMessage(sender, 'second').getByRole('button').click();
     await pressButton(sender, 'Delete message');
     await pressButton(sender, 'Delete from this phone');
     await expect(sender.page.getByRole('listitem')).toHaveText([/first/]);
+    await expect(recipient.page.getByRole('listitem')).toHaveCount(2);
   });
 
-  await test.step('delete the chat', async () => {
+  test('is deleted on this device only', async () => {
     await openTab(sender, 'Chats');
     await getChatRow(sender, 'Recipient').hover();
     await sender.page.mouse.down();
@@ -149,7 +152,6 @@ test('copying and deleting act on this device only', async ({ context }) => {
     await pressButton(sender, 'Delete chat');
     await pressButton(sender, 'Delete from this phone');
     await expect(sender.page.getByRole('heading', { name: 'Start a conversation' })).toBeVisible();
+    await expect(recipient.page.getByRole('listitem')).toHaveCount(2);
   });
-
-  await expect(recipient.page.getByRole('listitem')).toHaveCount(2);
 });

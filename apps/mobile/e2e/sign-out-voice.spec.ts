@@ -9,15 +9,13 @@ const CLIP_PATH = fileURLToPath(new URL('fixtures/speech.wav', import.meta.url))
 /** The clip plays in real time: about 26 s to learn, then 10 s for the first result. */
 const MATCH_TIMEOUT_MS = 90_000;
 
-test('sign-out erases a learned voice, and the next call starts learning', async ({
-  signUp,
-  server,
-}) => {
+let listener: User;
+let speaker: User;
+
+test.beforeEach('learn a voice in a call', async ({ signUp }) => {
   test.slow();
-  const [listener, speaker] = await Promise.all([signUp('Listener'), signUp('Speaker')]);
-  for (const { page } of [listener, speaker]) {
-    await (await installMediaProbes(page)).playClip(CLIP_PATH);
-  }
+  [listener, speaker] = await Promise.all([signUp('Listener'), signUp('Speaker')]);
+  await (await installMediaProbes(speaker.page)).playClip(CLIP_PATH);
   await connectUsers(listener, speaker);
   await connectCall(listener, speaker);
   await expect(listener.page.getByText('Voice check: match')).toBeVisible({
@@ -26,14 +24,15 @@ test('sign-out erases a learned voice, and the next call starts learning', async
   await pressButton(listener, 'End call');
   await openContactDetails(listener, speaker);
   await expect(listener.page.getByText('Learned, and kept on this phone only')).toBeVisible();
+});
 
-  await test.step('Contact details can also reset a profile', async () => {
-    await openContactDetails(speaker, listener);
-    await pressButton(speaker, 'Reset');
-    await pressButton(speaker, 'Reset profile');
-    await expect(speaker.page.getByText('Not learned yet')).toBeVisible();
-  });
+test('Contact details resets a learned voice', async () => {
+  await pressButton(listener, 'Reset');
+  await pressButton(listener, 'Reset profile');
+  await expect(listener.page.getByText('Not learned yet')).toBeVisible();
+});
 
+test('sign-out erases a learned voice, and the next call starts learning', async ({ server }) => {
   await openTab(listener, 'Settings');
   await pressButton(listener, 'Sign out');
   await pressButton(listener, 'Sign out and erase');

@@ -14,15 +14,18 @@ test('a valid code leads through Profile setup to an empty Chats list', async ({
   await fillField(device, 'Code', await requestCode(device, server, PHONE_E164));
   await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
 
-  await test.step('an invisible name is refused', async () => {
-    await fillField(device, 'Display name', '\u200C');
-    await pressButton(device, 'Continue');
-    await expect(page.getByRole('alert')).toHaveText('Enter a name.');
-  });
-
   await fillField(device, 'Display name', 'New User');
   await pressButton(device, 'Continue');
   await expect(page.getByRole('heading', { name: 'Start a conversation' })).toBeVisible();
+});
+
+test('an invisible name is refused', async ({ openDevice, server }) => {
+  const device = await openDevice();
+  await fillField(device, 'Code', await requestCode(device, server, PHONE_E164));
+
+  await fillField(device, 'Display name', '\u200C');
+  await pressButton(device, 'Continue');
+  await expect(device.page.getByRole('alert')).toHaveText('Enter a name.');
 });
 
 test('an unreachable server keeps the number and the code', async ({ openDevice, server }) => {
