@@ -2,7 +2,14 @@ import { fileURLToPath } from 'node:url';
 import { connectCall } from './support/call-flows';
 import { openContactDetails } from './support/contact-flows';
 import { expect, test } from './support/fixtures';
-import { completeSignUp, connectUsers, openTab, pressButton, startChat } from './support/flows';
+import {
+  completeSignUp,
+  connectUsers,
+  openTab,
+  pressButton,
+  startChat,
+  type User,
+} from './support/flows';
 import { installMediaProbes } from './support/media-probes';
 
 const CLIP_PATH = fileURLToPath(new URL('fixtures/speech.wav', import.meta.url));
