@@ -26,6 +26,7 @@ import { FakeAsyncStorage } from './fake-async-storage';
 import { FakeClipboard } from './fake-clipboard';
 import { FakeClock } from './fake-clock';
 import { FakeDeviceInfo } from './fake-device-info';
+import { FakeFileSync } from './fake-file-sync';
 import { createFakeGeolocation, type FakeGeolocationService } from './fake-geolocation-service';
 import { FakeKeychain } from './fake-keychain';
 import { FakeOpSqlite } from './fake-op-sqlite';
@@ -68,7 +69,10 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
   const { serverUrl, storage, clock = new FakeClock() } = options;
   const faults = new FaultInjector();
   const appState = new FakeAppState();
-  const fileSystem = createFileSystem(new FakeReactNativeFs(storage, faults));
+  const fileSystem = createFileSystem(
+    new FakeReactNativeFs(storage, faults),
+    new FakeFileSync(storage, faults),
+  );
   const keychain = new FakeKeychain(storage.operatingSystem, storage.keychainItems, faults);
   const radioMedium = createProcessMedium();
   const bluetoothRadio = createFakeBluetoothRadio(radioMedium);

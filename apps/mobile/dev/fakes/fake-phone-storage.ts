@@ -24,6 +24,8 @@ export class FakePhoneStorage {
   readonly keychainItems = new Map<string, string>();
   readonly asyncStorageItems = new Map<string, string>();
   readonly pathsExcludedFromBackup = new Set<string>();
+  /** The files that the file library wrote or moved after their last `fsync`. */
+  readonly unsyncedPaths = new Set<string>();
 
   constructor(readonly operatingSystem: OperatingSystem = 'android') {
     this.temporaryDirectory =
@@ -51,6 +53,11 @@ export class FakePhoneStorage {
     fs.cpSync(source.rootDirectory, this.rootDirectory, { recursive: true });
     for (const [key, value] of source.keychainItems) this.keychainItems.set(key, value);
     for (const [key, value] of source.asyncStorageItems) this.asyncStorageItems.set(key, value);
+  }
+
+  /** The worst case, in which every unsynced file is lost. */
+  simulatePowerLoss(): void {
+    for (const filePath of this.unsyncedPaths) fs.rmSync(filePath, { force: true });
   }
 
   /** iOS keeps keychain items after an uninstall. */

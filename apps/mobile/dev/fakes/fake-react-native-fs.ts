@@ -57,12 +57,14 @@ export class FakeReactNativeFs implements FileSystemLibrary {
   writeFile(path: string, contents: string): Promise<void> {
     return this.runOperation('writeFile', path, () => {
       fs.writeFileSync(path, contents, 'base64');
+      this.storage.unsyncedPaths.add(path);
     });
   }
 
   appendFile(path: string, contents: string): Promise<void> {
     return this.runOperation('appendFile', path, () => {
       fs.appendFileSync(path, contents, 'base64');
+      this.storage.unsyncedPaths.add(path);
     });
   }
 
@@ -72,6 +74,7 @@ export class FakeReactNativeFs implements FileSystemLibrary {
         throw new Error('an item with the same name already exists');
       }
       fs.renameSync(sourcePath, destinationPath);
+      this.storage.unsyncedPaths.add(destinationPath);
     });
   }
 

@@ -56,6 +56,8 @@ export function createBrowserFileSystem(databaseName: string): FileSystem {
     getFileSize: async (path) => (await readBlob(path)).size,
     readFile: async (path) => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
     writeFile: (path, bytes) => writeBlob(path, [bytes.slice()]),
+    // Each write has already waited for its IndexedDB transaction.
+    syncFile: () => Promise.resolve(),
 
     async readFileRange(path, offset, length) {
       const range = (await readBlob(path)).slice(offset, offset + length);

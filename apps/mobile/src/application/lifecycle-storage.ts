@@ -43,6 +43,7 @@ export function createClosableStorage({ adapters, settings }: StorageAccess): Cl
         writeFile: guardWrite(fileSystem.writeFile),
         appendFile: guardWrite(fileSystem.appendFile),
         moveFile: guardWrite(fileSystem.moveFile),
+        syncFile: guardWrite(fileSystem.syncFile),
         createDirectory: guardWrite(fileSystem.createDirectory),
         deletePath: guardWrite(fileSystem.deletePath),
       },

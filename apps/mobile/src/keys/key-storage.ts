@@ -26,11 +26,13 @@ export async function createStoredKeys(
   createdAt: number,
 ): Promise<DeviceKeys> {
   const { crypto, fileSystem, keystore } = storage;
+  const secretPath = getStoragePaths(fileSystem).installationSecret;
   const installationSecret = crypto.generateRandomBytes(INSTALLATION_SECRET_BYTES);
   const material = generateKeyMaterial(crypto, createdAt);
   try {
     await fileSystem.createDirectory(fileSystem.directories.data);
-    await fileSystem.writeFile(getStoragePaths(fileSystem).installationSecret, installationSecret);
+    await fileSystem.writeFile(secretPath, installationSecret);
+    await fileSystem.syncFile(secretPath);
     await keystore.writeEntry(encodeEntry(crypto, installationSecret, material));
     const keys = deriveDeviceKeys(crypto, material);
     await verifyStoredKeys(storage, keys);

@@ -97,6 +97,7 @@ async function initializeDevice(
   const database = await openDatabase(connection);
   await database.closeDatabase();
   await fileSystem.moveFile(paths.uncommittedDatabase, paths.database);
+  await fileSystem.syncFile(paths.database);
   diagnostics.recordEvent('keys.created');
   return keys;
 }

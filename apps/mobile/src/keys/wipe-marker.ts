@@ -8,8 +8,10 @@ const wipeReasonSchema = z.enum(['signOut', 'accountDeletion', 'erase']).catch('
 
 export type WipeReason = z.infer<typeof wipeReasonSchema>;
 
-export function writeWipeMarker(fileSystem: FileSystem, reason: WipeReason): Promise<void> {
-  return fileSystem.writeFile(getStoragePaths(fileSystem).wipeMarker, utf8ToBytes(reason));
+export async function writeWipeMarker(fileSystem: FileSystem, reason: WipeReason): Promise<void> {
+  const { wipeMarker } = getStoragePaths(fileSystem);
+  await fileSystem.writeFile(wipeMarker, utf8ToBytes(reason));
+  await fileSystem.syncFile(wipeMarker);
 }
 
 export async function readWipeMarker(fileSystem: FileSystem): Promise<WipeReason | null> {

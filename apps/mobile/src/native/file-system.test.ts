@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { FakeFileSync } from '../../dev/fakes/fake-file-sync';
 import { FakePhoneStorage } from '../../dev/fakes/fake-phone-storage';
 import { FakeReactNativeFs } from '../../dev/fakes/fake-react-native-fs';
 import { FaultInjector } from '../../dev/fakes/fault-injector';
@@ -13,7 +14,10 @@ describe.each(['ios', 'android'] as const)('createFileSystem on %s', (operatingS
   beforeEach(async () => {
     const storage = new FakePhoneStorage(operatingSystem);
     faults = new FaultInjector();
-    fileSystem = createFileSystem(new FakeReactNativeFs(storage, faults));
+    fileSystem = createFileSystem(
+      new FakeReactNativeFs(storage, faults),
+      new FakeFileSync(storage, faults),
+    );
     path = `${fileSystem.directories.temporary}/file`;
     await fileSystem.writeFile(path, Uint8Array.of(1, 2, 3, 4));
     return () => storage.dispose();
@@ -30,6 +34,16 @@ describe.each(['ios', 'android'] as const)('createFileSystem on %s', (operatingS
     { offset: 1, length: 0, expected: [] },
   ])('reads $length bytes at offset $offset', async ({ offset, length, expected }) => {
     expect(await fileSystem.readFileRange(path, offset, length)).toEqual(Uint8Array.from(expected));
+  });
+
+  it('syncs a file and then its directory', async () => {
+    const { data } = fileSystem.directories;
+    await fileSystem.createDirectory(data);
+    await fileSystem.moveFile(path, `${data}/file`);
+
+    await fileSystem.syncFile(`${data}/file`);
+
+    expect(faults.operations.slice(-2)).toEqual(['fs.sync file', 'fs.sync data']);
   });
 
   it('rejects a range that passes the end of the file', async () => {

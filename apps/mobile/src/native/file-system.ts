@@ -1,6 +1,7 @@
 import type * as ReactNativeFs from '@dr.pogodin/react-native-fs';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { splitPath, type Directories, type FileSystem } from '../platform/file-system';
+import type { Spec as FileSyncModule } from './specs/NativeFileSync';
 
 /** The part of @dr.pogodin/react-native-fs that the adapter uses. */
 export type FileSystemLibrary = Pick<
@@ -32,7 +33,7 @@ function getDirectories(library: FileSystemLibrary): Directories {
   };
 }
 
-export function createFileSystem(library: FileSystemLibrary): FileSystem {
+export function createFileSystem(library: FileSystemLibrary, fileSync: FileSyncModule): FileSystem {
   // `exists` also resolves false after an I/O error. `readdir` rejects, so it confirms an absence.
   async function hasPath(path: string): Promise<boolean> {
     if (await library.exists(path)) return true;
@@ -76,6 +77,12 @@ export function createFileSystem(library: FileSystemLibrary): FileSystem {
       // iOS refuses to replace a file.
       if (await library.exists(sourcePath)) await deletePath(destinationPath);
       await library.moveFile(sourcePath, destinationPath);
+    },
+
+    async syncFile(path) {
+      await fileSync.syncPath(path);
+      // A file's name is an entry of its directory.
+      await fileSync.syncPath(splitPath(path).directory);
     },
 
     createDirectory: (path) =>

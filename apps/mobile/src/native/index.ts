@@ -54,6 +54,7 @@ import { createSocketPushService } from './socket-push-service';
 import NativeAssistantShortcuts from './specs/NativeAssistantShortcuts';
 import NativeBluetoothPeripheral from './specs/NativeBluetoothPeripheral';
 import NativeCardEmulation from './specs/NativeCardEmulation';
+import NativeFileSync from './specs/NativeFileSync';
 import NativeFrameEncryption from './specs/NativeFrameEncryption';
 import NativeLockScreen from './specs/NativeLockScreen';
 import NativePhotoEncoder from './specs/NativePhotoEncoder';
@@ -71,7 +72,7 @@ export function createNativeAdapters(
     uses24HourClock,
   });
   const { operatingSystem } = deviceInfo;
-  const fileSystem = createFileSystem(ReactNativeFs);
+  const fileSystem = createFileSystem(ReactNativeFs, NativeFileSync);
   const permissions = createPermissions(RNPermissions, Platform);
   const foregroundService = createForegroundService({
     library: NotifyKit,

@@ -26,6 +26,8 @@ export interface FileSystem {
   appendFile: (path: string, bytes: Uint8Array) => Promise<void>;
   /** Replaces a file at `destinationPath`. */
   moveFile: (sourcePath: string, destinationPath: string) => Promise<void>;
+  /** Resolves when the file would survive a power loss. No other method waits for that. */
+  syncFile: (path: string) => Promise<void>;
   /** Resolves the names of the entries, and none if the directory is absent. */
   listDirectory: (path: string) => Promise<string[]>;
   /** Creates missing parents too, and excludes the directory from backups. */

@@ -90,6 +90,7 @@ export function createBlobStore(
   async function importBlob(id: string, sourcePath: string): Promise<void> {
     await fileSystem.createDirectory(blobDirectory);
     await fileSystem.moveFile(sourcePath, getBlobPath(id));
+    await fileSystem.syncFile(getBlobPath(id));
   }
 
   async function decryptBlob(
