@@ -1,6 +1,7 @@
-import { and, asc, eq, exists, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, asc, eq, exists, gt, inArray, lte, notExists, or, sql } from 'drizzle-orm';
 import type { Reader } from '../database/database';
 import { defineStatement } from '../database/prepared-statement';
+import { contacts } from '../database/schema/contacts';
 import {
   outboxEntries,
   outboxPayloads,
@@ -27,8 +28,12 @@ interface QueuePosition {
   time: number;
 }
 
-const selectFirstEntry = defineStatement((reader) =>
-  reader
+const selectFirstEntry = defineStatement((reader) => {
+  const blockedRecipient = reader
+    .select({ accountId: contacts.accountId })
+    .from(contacts)
+    .where(and(eq(contacts.accountId, sql.placeholder('accountId')), eq(contacts.isBlocked, true)));
+  return reader
     .select({ entry: outboxEntries, payload: outboxPayloads })
     .from(outboxEntries)
     .innerJoin(outboxPayloads, eq(outboxPayloads.id, outboxEntries.payloadId))
@@ -40,11 +45,13 @@ const selectFirstEntry = defineStatement((reader) =>
         lte(outboxPayloads.sendAt, sql.placeholder('time')),
         gt(outboxPayloads.expiresAt, sql.placeholder('time')),
         sql`(${outboxPayloads.isVerificationStep} or not ${sql.placeholder('isHeldByKeyChange')})`,
+        // Someone who is blocked during a call still has to learn that the call has ended.
+        or(eq(outboxPayloads.type, 'call'), notExists(blockedRecipient)),
       ),
     )
     .orderBy(asc(outboxEntries.priority), asc(outboxEntries.id))
-    .limit(1),
-);
+    .limit(1);
+});
 
 const selectQueuedDevices = defineStatement((reader) =>
   reader.selectDistinct({ id: outboxEntries.deviceId }).from(outboxEntries).where(IS_UNSENT),
@@ -106,6 +113,7 @@ export async function findQueueHead(
     recipient.accountId !== ownAccountId && listUnacceptedFingerprints(trust).length > 0;
 
   const row = await selectFirstEntry(reader).get({
+    accountId: recipient.accountId,
     deviceId,
     transport,
     time,

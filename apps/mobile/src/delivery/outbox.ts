@@ -48,6 +48,8 @@ export interface Outbox {
   cancelPayload: (transaction: Transaction, payloadId: string) => Promise<void>;
   /** Call it after deleting an account, whose entries are deleted with it. */
   failUnusedPayloads: (transaction: Transaction) => Promise<void>;
+  /** Call it after unblocking an account, whose entries were held. */
+  resumeQueues: (transaction: Transaction) => void;
   /** Asks the user again after another Bluetooth timeout. Returns false if nothing is queued. */
   postponeFallback: (transaction: Transaction, payloadId: string) => Promise<boolean>;
   handleAck: (transaction: Transaction, ack: Ack) => Promise<void>;
@@ -92,13 +94,17 @@ export function createOutbox(dependencies: Dependencies): Outbox {
       database.runTransaction(async (transaction) => {
         await applyTransportMode(transaction, context);
         nextDeadline = await applyDeadlines(transaction, context);
-        transaction.afterCommit(reportEntriesReady);
+        resumeQueues(transaction);
         return nextDeadline;
       }),
   });
 
   function isConnected(): boolean {
     return connection.store.getState().status === 'connected';
+  }
+
+  function resumeQueues(transaction: Transaction): void {
+    transaction.afterCommit(reportEntriesReady);
   }
 
   function reportEntriesReady(): void {
@@ -141,7 +147,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     });
     await fanOut.addRecipients(transaction, { id, type }, to);
 
-    transaction.afterCommit(reportEntriesReady);
+    resumeQueues(transaction);
     if ((sendAt ?? fallbackAt ?? expiresAt) < (nextDeadline ?? Infinity)) {
       transaction.afterCommit(deadlineJob.requestRun);
     }
@@ -150,7 +156,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
 
   devices.onTrustChange(async (transaction, { accountId, trust }) => {
     await fanOut.updateAccount(transaction, accountId, trust);
-    transaction.afterCommit(reportEntriesReady);
+    resumeQueues(transaction);
   });
   connection.store.subscribe(() => {
     if (isConnected()) deadlineJob.requestRun();
@@ -162,6 +168,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     enqueuePayload,
     cancelPayload,
     failUnusedPayloads: (transaction) => failUnusedPayloads(transaction, progress.emitEvent),
+    resumeQueues,
     async postponeFallback(transaction, payloadId) {
       const updatedRows = await transaction
         .update(outboxPayloads)
@@ -173,13 +180,13 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     },
     async handleAck(transaction, ack) {
       await applyAck(transaction, context, ack);
-      if (ack.transport === 'bluetooth') transaction.afterCommit(reportEntriesReady);
+      if (ack.transport === 'bluetooth') resumeQueues(transaction);
     },
     handleDeliveryReceipt: (transaction, sender, payloadIds) =>
       applyDeliveryReceipt(transaction, progress.emitEvent, sender, payloadIds),
     async handleResendRequest(transaction, sender, nonce) {
       await applyResendRequest(transaction, sender, nonce);
-      transaction.afterCommit(reportEntriesReady);
+      resumeQueues(transaction);
     },
     reportProgress: progress.emitEvent,
     onProgress: progress.addListener,

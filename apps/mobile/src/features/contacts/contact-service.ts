@@ -41,7 +41,7 @@ interface Dependencies extends MatchDependencies {
   devices: DeviceDirectory;
   diagnostics: Diagnostics;
   localDevice: LocalDevice;
-  outbox: Pick<Outbox, 'failUnusedPayloads'>;
+  outbox: Pick<Outbox, 'failUnusedPayloads' | 'resumeQueues'>;
 }
 
 export function createContactService(dependencies: Dependencies): ContactService {
@@ -88,7 +88,11 @@ export function createContactService(dependencies: Dependencies): ContactService
       database.watchQuery((reader) => readContactKeys(reader, dependencies, accountId)),
     addContactByNumber,
     saveContact: (accountId) => updateContact({ accountId, isSaved: true }),
-    setBlocked: (accountId, isBlocked) => updateContact({ accountId, isBlocked }),
+    setBlocked: (accountId, isBlocked) =>
+      database.runTransaction(async (transaction) => {
+        await storeContact(transaction, devices, { accountId, isBlocked });
+        outbox.resumeQueues(transaction);
+      }),
     removeContact: (accountId) =>
       database.runTransaction(async (transaction) => {
         await deleteContact(transaction, dependencies, accountId);

@@ -63,7 +63,7 @@ export function BlockedContactCard({ contact }: ContactCardProps): ReactElement 
   return (
     <NoticeCard
       title={`You blocked ${isolateText(contact.displayName)}`}
-      message="Their messages and calls don’t reach this phone."
+      message="Their messages and calls don’t reach this phone, and it sends them none."
     >
       <Button
         variant="secondary"
