@@ -1,8 +1,8 @@
 import { MAX_CALL_PARTICIPANT_COUNT } from '@alcove/protocol';
-import { afterEach, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
+import { afterEach, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { isCallProtected } from '../../src/features/calls/call-protection';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
-import { markVerified, waitForText } from '../harness/chat';
+import { listNotices, markVerified, waitForText } from '../harness/chat';
 import {
   answerCall,
   connectCall,
@@ -162,4 +162,34 @@ it('opens no connection to a blocked member', async () => {
     )
     .toEqual(['connected', 'refused']);
   expect(listConnections(first)).toHaveLength(1);
+});
+
+describe('a call to a group that members have left', () => {
+  /** Resolves a new caller who knows that `formerMembers` left their group with `first` and `second`. */
+  async function createCallerAfterLeaving(formerMembers: TestClient[]) {
+    const newCaller = await harness.createTestClient();
+    await connectCall(newCaller, [first, second]);
+    const { conversationId } = await waitUntil(() => getCall(newCaller));
+    await resetCalls(harness, [newCaller, first, second]);
+    for (const { services } of formerMembers)
+      await services.conversations.leaveGroup(conversationId);
+    await expect
+      .poll(() => listNotices(newCaller, conversationId))
+      .toHaveLength(formerMembers.length);
+    return newCaller;
+  }
+
+  it('rings only those who remain', async () => {
+    const newCaller = await createCallerAfterLeaving([first]);
+
+    await startCall(newCaller, [first, second]);
+
+    expect(getCall(newCaller)?.invitedIds).toEqual([second.accountId]);
+  });
+
+  it('is refused if nobody remains', async () => {
+    const newCaller = await createCallerAfterLeaving([first, second]);
+
+    expect(await startCall(newCaller, [first, second])).toEqual({ reason: 'emptyGroup' });
+  });
 });

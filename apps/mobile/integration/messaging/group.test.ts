@@ -2,7 +2,7 @@ import { deriveGroupId } from '@alcove/crypto';
 import { HOUR_MS } from '@alcove/protocol';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
-import { deliverText, listNotices, waitForText } from '../harness/chat';
+import { deliverText, listNotices, markVerified, waitForText } from '../harness/chat';
 import { grantLocationPermission } from '../location/live-share';
 
 const { createContactPair, createRegisteredClient } = setUpHarness();
@@ -17,15 +17,14 @@ beforeAll(async () => {
 /** A new group of `sender`, `member` and a third account, stored on both of those phones. */
 async function createGroup() {
   const thirdMember = await createRegisteredClient();
-  const thirdMemberId = thirdMember.accountId;
   thirdMember.killApp();
-  const memberIds = [sender.accountId, member.accountId, thirdMemberId].sort();
+  const memberIds = [sender.accountId, member.accountId, thirdMember.accountId].sort();
   for (const { accountId, services } of [sender, member]) {
     await services.database.runTransaction((transaction) =>
       services.conversations.resolveConversation(transaction, memberIds, accountId),
     );
   }
-  return { groupId: deriveGroupId(sender.adapters.crypto, memberIds), thirdMemberId };
+  return { groupId: deriveGroupId(sender.adapters.crypto, memberIds), thirdMember };
 }
 
 /** Sends a text to the group, and returns whether the phone of `member` decrypted it. */
@@ -36,6 +35,10 @@ async function doesTextReachMember(groupId: string) {
   );
   await deliverText(sender, member, `queued behind ${id}`);
   return (await member.executeSql('SELECT 1 FROM received_ids WHERE id = ?', [id])).length > 0;
+}
+
+function readGroup(groupId: string) {
+  return sender.services.conversations.watchConversation(groupId).getValue();
 }
 
 async function leaveGroup(groupId: string) {
@@ -74,21 +77,41 @@ describe('a group message', () => {
   });
 
   it('is not sent to a blocked member', async () => {
-    const { groupId, thirdMemberId } = await createGroup();
-    await sender.services.contacts.setBlocked(thirdMemberId, true);
+    const { groupId, thirdMember } = await createGroup();
+    await sender.services.contacts.setBlocked(thirdMember.accountId, true);
 
     await sender.services.messaging.sendText(groupId, 'hello');
 
     const recipientSql = 'SELECT 1 FROM outbox_recipients WHERE account_id = ?';
-    expect(await sender.executeSql(recipientSql, [thirdMemberId])).toEqual([]);
+    expect(await sender.executeSql(recipientSql, [thirdMember.accountId])).toEqual([]);
+  });
+});
+
+describe('a member who left', () => {
+  it('is no longer in the title', async () => {
+    const { groupId, thirdMember } = await createGroup();
+    await sender.services.contacts.addContactByNumber(thirdMember.phoneE164, 'Third member');
+
+    await leaveGroup(groupId);
+
+    expect((await readGroup(groupId)).title).toBe('Third member');
+  });
+
+  it('no longer counts for the badge', async () => {
+    const { groupId, thirdMember } = await createGroup();
+    await markVerified(sender, thirdMember);
+
+    await leaveGroup(groupId);
+
+    await expect.poll(async () => (await readGroup(groupId)).badgeState).toBe('verified');
   });
 });
 
 it("stops a group's live share after a member was removed from the contacts", async () => {
-  const { groupId, thirdMemberId } = await createGroup();
+  const { groupId, thirdMember } = await createGroup();
   const { contacts, location } = sender.services;
   await location.startLiveShare({ conversationId: groupId, durationMs: HOUR_MS });
-  await contacts.removeContact(thirdMemberId);
+  await contacts.removeContact(thirdMember.accountId);
 
   await location.stopLiveShares();
 

@@ -1,8 +1,10 @@
-import { generateRandomId } from '@alcove/crypto';
+import { deriveGroupId, generateRandomId } from '@alcove/crypto';
 import { memberIdsSchema, type CallParticipant, type CallType } from '@alcove/protocol';
+import { without } from 'es-toolkit/array';
 import type { RelayConnection } from '../../api/relay-connection';
 import type { Database } from '../../database/database';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { findConversationRow } from '../messaging/conversation-queries';
 import type { ConversationService } from '../messaging/conversation-service';
 import type { CallDispatcher } from './call-dispatcher';
 import {
@@ -71,6 +73,14 @@ export function createCallActions(dependencies: ActionDependencies): CallActions
     return database.runQuery((reader) => readCallMembers(reader, addresses));
   }
 
+  /** The other members, without those who have left the group of `memberIds`. */
+  async function readInvitees(memberIds: string[]): Promise<CallMember[]> {
+    const groupId = deriveGroupId(crypto, memberIds);
+    const group = await database.runQuery((reader) => findConversationRow(reader, groupId));
+    const accountIds = without(memberIds, local.accountId, ...(group?.formerMemberIds ?? []));
+    return readMembers(accountIds.map((accountId) => ({ accountId })));
+  }
+
   async function findRefusal(members: CallMember[], type: CallType): Promise<CallRefusal | null> {
     return (
       findMemberRefusal(members) ??
@@ -79,8 +89,7 @@ export function createCallActions(dependencies: ActionDependencies): CallActions
   }
 
   /** Returns null if the user has left the group. */
-  async function createSetup({ accountIds, type }: CallRequest): Promise<CallSetup | null> {
-    const memberIds = memberIdsSchema.parse([local.accountId, ...accountIds].sort());
+  async function createSetup(memberIds: string[], type: CallType): Promise<CallSetup | null> {
     const conversation = await database.runTransaction((transaction) =>
       conversations.resolveConversation(transaction, memberIds, local.accountId),
     );
@@ -107,14 +116,16 @@ export function createCallActions(dependencies: ActionDependencies): CallActions
     }
   }
 
-  async function startCall(request: CallRequest): Promise<CallRefusal | null> {
+  async function startCall({ accountIds, type }: CallRequest): Promise<CallRefusal | null> {
     if (!(await waitForConnection(connection, clock))) return { reason: 'offline' };
-    const members = await readMembers(request.accountIds.map((accountId) => ({ accountId })));
-    const refusal = await findRefusal(members, request.type);
+    const memberIds = memberIdsSchema.parse([local.accountId, ...accountIds].sort());
+    const members = await readInvitees(memberIds);
+    if (members.length === 0) return { reason: 'emptyGroup' };
+    const refusal = await findRefusal(members, type);
     if (refusal) return refusal;
     // After a denial the call goes ahead on the earpiece or the loudspeaker.
     await permissions.requestPermission('headset');
-    const setup = await createSetup(request);
+    const setup = await createSetup(memberIds, type);
     if (!setup) return { reason: 'leftGroup' };
 
     const invitedIds = members.filter(canInvite).map(({ accountId }) => accountId);

@@ -1,5 +1,5 @@
 import { count, desc, eq, inArray, max, sql, type SQL } from 'drizzle-orm';
-import { without } from 'es-toolkit/array';
+import { partition, without } from 'es-toolkit/array';
 import type { Reader } from '../../database/database';
 import { defineStatement } from '../../database/prepared-statement';
 import {
@@ -18,8 +18,9 @@ export interface Conversation {
   id: string;
   type: 'direct' | 'group';
   title: string;
-  /** Everyone but the user. */
+  /** Everyone but the user and those who have left. */
   members: Contact[];
+  formerMembers: Contact[];
   badgeState: BadgeState;
   draft: string;
   hasLeft: boolean;
@@ -75,8 +76,7 @@ export async function listRecipientIds(
   ownAccountId: string,
   id: string,
 ): Promise<string[]> {
-  const { memberIds, formerMemberIds } = await readConversationRow(reader, ownAccountId, id);
-  const members = await readContacts(reader, without(memberIds, ownAccountId, ...formerMemberIds));
+  const { members } = await readConversation(reader, ownAccountId, id);
   return members.filter(({ isBlocked }) => !isBlocked).map(({ accountId }) => accountId);
 }
 
@@ -86,8 +86,7 @@ export async function readConversation(
   id: string,
 ): Promise<Conversation> {
   const row = await readConversationRow(reader, ownAccountId, id);
-  const otherIds = row.memberIds.filter((memberId) => memberId !== ownAccountId);
-  return buildConversation(row, await readContacts(reader, otherIds));
+  return buildConversation(row, await readContacts(reader, without(row.memberIds, ownAccountId)));
 }
 
 /** Lists the conversations that have a message or a draft, latest arrival first. */
@@ -142,16 +141,22 @@ export async function readLatestMessages(
   };
 }
 
-function buildConversation(row: ConversationRow, members: Contact[]): Conversation {
+function buildConversation(row: ConversationRow, contacts: Contact[]): Conversation {
+  const [formerMembers, members] = partition(contacts, ({ accountId }) =>
+    row.formerMemberIds.includes(accountId),
+  );
+  // A group that everyone else has left still needs a title.
+  const titleMembers = members.length > 0 ? members : formerMembers;
   return {
     id: row.id,
     type: row.contactId ? 'direct' : 'group',
-    title: members
+    title: titleMembers
       .map(({ displayName }) => displayName)
       .sort()
       .join(', '),
     members,
-    badgeState: selectLeastTrustedState(members.map(({ badgeState }) => badgeState)),
+    formerMembers,
+    badgeState: selectLeastTrustedState(titleMembers.map(({ badgeState }) => badgeState)),
     draft: row.draft,
     hasLeft: row.hasLeft,
   };

@@ -17,8 +17,11 @@ interface CallButtonProps {
 
 export function CallButton({ conversation, type }: CallButtonProps): ReactElement | null {
   const startCall = useStartCall();
-  const accountIds = conversation.members.map(({ accountId }) => accountId);
-  if (conversation.hasLeft) return null;
+  const { members, formerMembers, hasLeft } = conversation;
+  if (hasLeft || members.length === 0) return null;
+
+  // Former members are not rung, but they are part of what identifies the group.
+  const accountIds = [...members, ...formerMembers].map(({ accountId }) => accountId);
   return (
     <IconButton
       icon={CALL_TYPE_ICONS[type]}

@@ -52,6 +52,7 @@ export function CallRefusalDialog({ refusal, onRetry, onClose }: RefusedAction):
         break;
       case 'unreachable':
       case 'leftGroup':
+      case 'emptyGroup':
         onClose();
         return;
     }
@@ -120,8 +121,9 @@ function describeRefusal(refusal: CallRefusal): RefusalText {
         hasCancelButton: false,
       };
     case 'leftGroup':
+    case 'emptyGroup':
       return {
-        title: 'You left this group',
+        title: refusal.reason === 'leftGroup' ? 'You left this group' : 'They left this group',
         message: 'To make a group call, choose a different set of people.',
         confirmLabel: 'OK',
         hasCancelButton: false,

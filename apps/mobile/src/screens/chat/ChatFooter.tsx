@@ -29,6 +29,7 @@ export function ChatFooter({ conversation }: { conversation: Conversation }): Re
 
 function renderRestriction(conversation: Conversation): ReactElement | undefined {
   if (conversation.hasLeft) return <NoticeCard message="You left this group." />;
+  if (conversation.members.length === 0) return <NoticeCard message="Everyone else has left." />;
 
   const contact = getDirectContact(conversation);
   if (contact?.isBlocked) return <BlockedContactCard contact={contact} />;

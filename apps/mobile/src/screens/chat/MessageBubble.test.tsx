@@ -12,6 +12,7 @@ const CONVERSATION: Conversation = {
   type: 'direct',
   title: 'Sender',
   members: [],
+  formerMembers: [],
   badgeState: 'verified',
   draft: '',
   hasLeft: false,

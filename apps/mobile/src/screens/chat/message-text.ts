@@ -21,8 +21,9 @@ export const STATUS_LABELS: Record<MessageStatus, string> = {
 
 export const CALL_PROTECTION_LABEL = 'Also protected by the call’s key';
 
-export function getSenderName({ senderId }: Message, { members }: Conversation): string {
-  return members.find((member) => member.accountId === senderId)?.displayName ?? 'You';
+export function getSenderName({ senderId }: Message, conversation: Conversation): string {
+  const senders = [...conversation.members, ...conversation.formerMembers];
+  return senders.find(({ accountId }) => accountId === senderId)?.displayName ?? 'You';
 }
 
 /** A message of any kind as plain text. */
