@@ -104,11 +104,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
   }
 
   function resumeQueues(transaction: Transaction): void {
-    transaction.afterCommit(reportEntriesReady);
-  }
-
-  function reportEntriesReady(): void {
-    events.emit('entriesReady');
+    transaction.afterCommit(() => events.emit('entriesReady'));
   }
 
   async function cancelPayload(transaction: Transaction, payloadId: string): Promise<void> {
