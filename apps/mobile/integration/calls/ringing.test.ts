@@ -196,6 +196,27 @@ describe('a refused call', () => {
     expect(permissions.getStatus('headset')).toBe('blocked');
   });
 
+  it.each([
+    { location: 'in the app', appStatus: 'active', isLocked: false, expected: 'granted' },
+    { location: 'in a notification', appStatus: 'background', isLocked: false, expected: 'denied' },
+    { location: 'on the lock screen', appStatus: 'active', isLocked: true, expected: 'denied' },
+  ] as const)(
+    'has the headset permission $expected after Accept $location',
+    async ({ appStatus, isLocked, expected }) => {
+      const { appState, lockScreen, permissions } = callee.adapters;
+      permissions.setStatus('headset', 'denied');
+      appState.setStatus(appStatus);
+      lockScreen.setLocked(isLocked);
+      onTestFinished(() => appState.setStatus('active'));
+      onTestFinished(() => lockScreen.setLocked(false));
+      await startCall(caller, [callee]);
+
+      await answerCall(callee);
+
+      expect(permissions.getStatus('headset')).toBe(expected);
+    },
+  );
+
   it('keeps ringing when the callee has denied the microphone', async () => {
     callee.adapters.permissions.setStatus('microphone', 'blocked');
     onTestFinished(() => callee.adapters.permissions.setStatus('microphone', 'granted'));

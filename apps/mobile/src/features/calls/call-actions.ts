@@ -46,7 +46,7 @@ export interface CallActions {
 
 export interface ActionDependencies extends Pick<
   PlatformAdapters,
-  'clock' | 'crypto' | 'permissions'
+  'appState' | 'clock' | 'crypto' | 'lockScreen' | 'permissions'
 > {
   connection: Pick<RelayConnection, 'store'>;
   conversations: ConversationService;
@@ -123,8 +123,7 @@ export function createCallActions(dependencies: ActionDependencies): CallActions
     if (members.length === 0) return { reason: 'emptyGroup' };
     const refusal = await findRefusal(members, type);
     if (refusal) return refusal;
-    // After a denial the call goes ahead on the earpiece or the loudspeaker.
-    await permissions.requestPermission('headset');
+    await requestHeadsetPermission(dependencies);
     const setup = await createSetup(memberIds, type);
     if (!setup) return { reason: 'leftGroup' };
 
@@ -140,8 +139,10 @@ export function createCallActions(dependencies: ActionDependencies): CallActions
     const { call } = store.getState();
     if (call?.callId !== callId || call.phase !== 'ringing') return null;
     const refusal = await findRefusal(await readMembers(listMemberAddresses(call)), call.type);
-    if (!refusal) await joinCall({ kind: 'userAccepted', callId });
-    return refusal;
+    if (refusal) return refusal;
+    await requestHeadsetPermission(dependencies);
+    await joinCall({ kind: 'userAccepted', callId });
+    return null;
   }
 
   function leaveCall(): void {
@@ -149,4 +150,12 @@ export function createCallActions(dependencies: ActionDependencies): CallActions
   }
 
   return { startCall, acceptCall, leaveCall };
+}
+
+/** Without this permission, the call goes ahead on the earpiece or the loudspeaker. */
+async function requestHeadsetPermission(dependencies: ActionDependencies): Promise<void> {
+  const { appState, lockScreen, permissions } = dependencies;
+  // A call can be accepted from a notification or over the lock screen.
+  const canShowPrompt = appState.getStatus() === 'active' && !lockScreen.isLocked();
+  if (canShowPrompt) await permissions.requestPermission('headset');
 }

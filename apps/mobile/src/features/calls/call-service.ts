@@ -3,7 +3,6 @@ import type { LiveQuery } from '../../database/database';
 import type { PayloadHandler } from '../../delivery/incoming-payload';
 import { waitForTransmission } from '../../delivery/wait-for-transmission';
 import { recordFailure } from '../../diagnostics/record-failure';
-import type { LockScreen } from '../../platform/lock-screen';
 import type { CallAction } from '../../platform/notifications';
 import type { NotificationService } from '../notifications/notification-service';
 import { createCallActions, type ActionDependencies, type CallActions } from './call-actions';
@@ -35,7 +34,6 @@ type PartDependencies = ActionDependencies &
   VoiceCheckDependencies;
 
 interface Dependencies extends Omit<PartDependencies, 'dispatcher' | 'local' | 'store'> {
-  lockScreen: LockScreen;
   notifications: Pick<NotificationService, 'dismissIncomingCall' | 'onCallAction'>;
 }
 
