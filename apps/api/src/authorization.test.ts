@@ -59,6 +59,7 @@ const ROUTE_CASES: RouteCase[] = [
   { route: 'POST /contacts/match', status: 200, createBody: () => ({ hashes: [] }) },
   { route: 'PUT /files/:id', status: 409, createBody: () => randomBytes(16) },
   { route: 'GET /files/:id', status: 200 },
+  { route: 'DELETE /files/:id', status: 204 },
   { route: 'GET /calls/ice-servers', status: 200 },
   { route: 'DELETE /account', status: 204 },
 ];

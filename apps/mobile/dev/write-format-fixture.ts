@@ -1,5 +1,5 @@
 // Saves a signed-in phone's storage, with test keys, as a fixture that later versions must open.
-// Usage: npx tsx dev/write-format-fixture.ts version-2
+// Usage: npx tsx dev/write-format-fixture.ts version-N
 import { startTestServer } from '@alcove/api/testing';
 import { addMutualContacts, deliverText } from '../integration/harness/chat';
 import { getTestPhoneNumber } from '../integration/harness/phone-numbers';

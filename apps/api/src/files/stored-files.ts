@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { and, eq, lte } from 'drizzle-orm';
 import { isAnyOf, type Queryable } from '../db/database';
-import { files } from '../db/schema';
+import { accounts, files } from '../db/schema';
 import type { Services } from '../services';
 
 const DELETION_BATCH_SIZE = 1000;
@@ -37,6 +37,22 @@ export async function deleteFiles(
 ): Promise<void> {
   for (const blobName of blobNames) await blobStorage.deleteBlob(blobName);
   await database.delete(files).where(isAnyOf(files.blobName, blobNames));
+}
+
+/** Does nothing unless `accountId` uploaded the file. */
+export async function deleteOwnFile(
+  services: Services<'database' | 'blobStorage'>,
+  accountId: string,
+  id: string,
+): Promise<void> {
+  const { database } = services;
+  const file = await findCompleteFile(database, id);
+  if (file?.accountId !== accountId) return;
+  await database
+    .update(accounts)
+    .set({ avatarFileId: null })
+    .where(and(eq(accounts.id, accountId), eq(accounts.avatarFileId, id)));
+  await deleteFiles(services, [file.blobName]);
 }
 
 export async function deleteExpiredFiles(

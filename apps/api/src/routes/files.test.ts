@@ -142,3 +142,30 @@ describe('PUT and GET /files/:id', () => {
     expect((await device.sendRequest(`GET /files/${current.id}`)).status).toBe(200);
   });
 });
+
+describe('DELETE /files/:id', () => {
+  it('deletes the blob', async ({ server, device }) => {
+    const blobCount = await countBlobs(server);
+    const { id } = await uploadBlob(device);
+
+    await device.sendRequest(`DELETE /files/${id}`);
+
+    expect(await countBlobs(server)).toBe(blobCount);
+  });
+
+  it('leaves no row that names a deleted avatar', async ({ server, device }) => {
+    const { id } = await uploadBlob(device, { query: '?purpose=avatar' });
+    expect(await server.dumpDatabase()).toContain(id);
+
+    await device.sendRequest(`DELETE /files/${id}`);
+
+    expect(await server.dumpDatabase()).not.toContain(id);
+  });
+
+  it('can be repeated', async ({ device }) => {
+    const { id } = await uploadBlob(device);
+    await device.sendRequest(`DELETE /files/${id}`);
+
+    expect((await device.sendRequest(`DELETE /files/${id}`)).status).toBe(204);
+  });
+});

@@ -1,6 +1,6 @@
 import { randomIdSchema } from '@alcove/protocol';
 import { z } from 'zod';
-import { openFile } from '../files/stored-files';
+import { deleteOwnFile, openFile } from '../files/stored-files';
 import { uploadFile } from '../files/upload-file';
 import { RequestError } from '../request-error';
 import type { Services } from '../services';
@@ -50,6 +50,14 @@ export function registerFileRoutes(
         .type('application/octet-stream')
         .header('content-length', file.sizeBytes)
         .send(file.content);
+    },
+  });
+
+  server.delete('/files/:id', {
+    schema: { params: paramsSchema },
+    async handler(request, reply) {
+      await deleteOwnFile(services, getCaller(request).accountId, request.params.id);
+      return reply.code(204).send();
     },
   });
 }

@@ -5,7 +5,7 @@ import { deliverText, getContact } from '../harness/chat';
 import { readAvatarUri, setAvatar } from './avatars';
 import { listBlobFiles } from './files';
 
-const { createContactPair, createTestClient } = setUpHarness();
+const { createContactPair, createTestClient, getServer } = setUpHarness();
 let owner: TestClient;
 let contact: TestClient;
 
@@ -18,6 +18,10 @@ async function shareAvatar() {
   const uri = await setAvatar(owner, randomBytes(100));
   await expect.poll(() => readAvatarUri(contact, owner)).toBe(uri);
   return uri;
+}
+
+function listRelayFiles() {
+  return getServer().executeSql('SELECT id FROM files');
 }
 
 it('keeps only the latest avatar on both phones', async () => {
@@ -36,6 +40,26 @@ it('deletes a removed avatar on both phones', async () => {
 
   await expect.poll(() => listBlobFiles(owner)).toEqual([]);
   await expect.poll(() => listBlobFiles(contact)).toEqual([]);
+});
+
+it('keeps only the latest avatar on the relay', async () => {
+  await shareAvatar();
+
+  await shareAvatar();
+
+  await expect.poll(listRelayFiles).toHaveLength(1);
+});
+
+it('deletes from the relay an avatar that was removed offline, before a restart', async () => {
+  await shareAvatar();
+  await owner.goOffline();
+  await owner.services.avatars.setOwnAvatar(null);
+  await owner.waitUntilIdle();
+  await owner.launchApp();
+
+  await owner.goOnline();
+
+  await expect.poll(listRelayFiles).toEqual([]);
 });
 
 it('shares a name and an avatar that were saved offline', async () => {

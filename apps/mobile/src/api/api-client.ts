@@ -39,6 +39,7 @@ export interface ApiClient {
   uploadPrekeys: (upload: PrekeyUpload) => Promise<void>;
   claimPrekeyBundle: (deviceId: string) => Promise<PrekeyBundle>;
   matchContacts: (hashes: string[]) => Promise<ContactMatch[]>;
+  deleteFile: (storageId: string) => Promise<void>;
   getIceServers: () => Promise<IceServer[]>;
   deleteAccount: () => Promise<void>;
 }
@@ -105,6 +106,9 @@ export function createApiClient({ serverUrl, sessionToken }: ApiClientOptions): 
     async matchContacts(hashes) {
       const response = await http.post<unknown>('/contacts/match', { hashes });
       return parseResponse(matchResponseSchema, response).matches;
+    },
+    async deleteFile(storageId) {
+      await http.delete(`/files/${storageId}`);
     },
     async getIceServers() {
       return parseResponse(iceServerListSchema, await http.get('/calls/ice-servers')).iceServers;

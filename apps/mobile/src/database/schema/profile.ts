@@ -21,3 +21,8 @@ export const profileRecipients = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.accountId] })],
 );
+
+/** The user's removed or replaced avatars, until the relay has deleted them. */
+export const obsoleteAvatars = sqliteTable('obsolete_avatars', {
+  storageId: text('storage_id').primaryKey(),
+});

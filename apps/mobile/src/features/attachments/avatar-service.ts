@@ -14,6 +14,11 @@ import {
   listOwnAvatarChanges,
   type AvatarChange,
 } from './avatar-changes';
+import {
+  queueAvatarDeletion,
+  startAvatarDeletion,
+  type AvatarDeletionDependencies,
+} from './avatar-deletion';
 import { changeBlobState, insertBlob, isBlobReadable } from './blob-rows';
 import {
   createFileDraft,
@@ -21,7 +26,7 @@ import {
   type DraftDependencies,
   type PhotoSettings,
 } from './file-drafts';
-import { createQueryJob, type QueryJobDependencies } from './query-job';
+import { createQueryJob } from './query-job';
 
 const AVATAR_SETTINGS: PhotoSettings = { format: 'jpeg', maxPixelCount: 512 * 512 };
 
@@ -42,7 +47,7 @@ export interface AvatarService {
   dispose: () => void;
 }
 
-interface Dependencies extends DraftDependencies, QueryJobDependencies {
+interface Dependencies extends AvatarDeletionDependencies, DraftDependencies {
   localDevice: LocalDevice;
   profile: Pick<ProfileService, 'saveAvatar'>;
 }
@@ -51,6 +56,7 @@ export function createAvatarService(dependencies: Dependencies): AvatarService {
   const { blobStore, crypto, database, diagnostics, localDevice, profile } = dependencies;
   const ownAccountId = localDevice.accountId;
   const store = createStore<AvatarState>(() => ({ blobIdsByAccountId: {}, imageUrisByBlobId: {} }));
+  const stopDeletion = startAvatarDeletion(dependencies);
 
   const changeJob = createQueryJob(dependencies, {
     name: 'avatars.applyChanges',
@@ -66,7 +72,10 @@ export function createAvatarService(dependencies: Dependencies): AvatarService {
 
   async function applyChange(transaction: Transaction, change: AvatarChange): Promise<void> {
     const { accountId, file } = change;
-    if (accountId === ownAccountId) return profile.saveAvatar(transaction, file);
+    if (accountId === ownAccountId) {
+      await queueAvatarDeletion(transaction);
+      return profile.saveAvatar(transaction, file);
+    }
     await releaseAvatar(transaction, accountId);
     if (!file) return;
     const id = generateRandomId(crypto);
@@ -102,6 +111,7 @@ export function createAvatarService(dependencies: Dependencies): AvatarService {
       }),
     dispose() {
       unsubscribe();
+      stopDeletion();
       changeJob.dispose();
     },
   };

@@ -1,0 +1,3 @@
+CREATE TABLE `obsolete_avatars` (
+	`storage_id` text PRIMARY KEY NOT NULL
+);
