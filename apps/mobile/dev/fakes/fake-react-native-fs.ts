@@ -61,6 +61,18 @@ export class FakeReactNativeFs implements FileSystemLibrary {
     });
   }
 
+  write(path: string, contents: string, position?: number): Promise<void> {
+    return this.runOperation('write', path, () => {
+      const descriptor = fs.openSync(path, 'r+');
+      try {
+        fs.writeSync(descriptor, contents, position, 'base64');
+      } finally {
+        fs.closeSync(descriptor);
+      }
+      this.storage.unsyncedPaths.add(path);
+    });
+  }
+
   appendFile(path: string, contents: string): Promise<void> {
     return this.runOperation('appendFile', path, () => {
       fs.appendFileSync(path, contents, 'base64');

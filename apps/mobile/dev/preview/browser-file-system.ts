@@ -67,6 +67,12 @@ export function createBrowserFileSystem(databaseName: string): FileSystem {
       return new Uint8Array(await range.arrayBuffer());
     },
 
+    async writeFileRange(path, offset, bytes) {
+      const blob = await readBlob(path);
+      const endOffset = offset + bytes.length;
+      await writeBlob(path, [blob.slice(0, offset), bytes.slice(), blob.slice(endOffset)]);
+    },
+
     async appendFile(path, bytes) {
       const contents = (await findEntry(path)) ? await readBlob(path) : new Blob();
       await writeBlob(path, [contents, bytes.slice()]);

@@ -17,8 +17,14 @@ import {
 
 const PIXELS = Buffer.from('0123456789');
 const PHOTO = { name: 'site.HEIC', mime: 'image/heic', contents: createFakePhoto(PIXELS, 'GPS') };
+const POSITION_BOX = '©xyz+48.8584+002.2945/';
 
 const { createContactPair } = setUpHarness();
+
+/** `lastBox` is the type and the content of a box that extends to the end of the file. */
+function createVideo(lastBox: string): Buffer {
+  return Buffer.from(`\0\0\0\x08ftyp\0\0\0\0${lastBox}`, 'latin1');
+}
 
 describe.each(['android', 'ios'] as const)('on %s', (operatingSystem) => {
   let sender: TestClient;
@@ -86,6 +92,19 @@ describe.each(['android', 'ios'] as const)('on %s', (operatingSystem) => {
       );
     },
   );
+
+  it('sends a video without its position', async () => {
+    const video = {
+      name: 'site.mov',
+      mime: 'video/quicktime',
+      contents: createVideo(POSITION_BOX),
+    };
+
+    const viewedFile = await openFile(recipient, await sendFile(sender, recipient, video));
+
+    const paddingBox = 'free'.padEnd(POSITION_BOX.length, '\0');
+    expect(viewedFile?.sha256).toBe(computeSha256(createVideo(paddingBox)));
+  });
 
   it('refuses a photo whose metadata cannot be removed', async () => {
     const draft = prepareFile(sender, createDocument(10, 'broken.jpg'));

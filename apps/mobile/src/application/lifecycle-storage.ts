@@ -41,6 +41,7 @@ export function createClosableStorage({ adapters, settings }: StorageAccess): Cl
         readFileRange: fileSystem.readFileRange,
         listDirectory: fileSystem.listDirectory,
         writeFile: guardWrite(fileSystem.writeFile),
+        writeFileRange: guardWrite(fileSystem.writeFileRange),
         appendFile: guardWrite(fileSystem.appendFile),
         moveFile: guardWrite(fileSystem.moveFile),
         syncFile: guardWrite(fileSystem.syncFile),

@@ -29,6 +29,12 @@ describe.each(['ios', 'android'] as const)('createFileSystem on %s', (operatingS
     expect(await fileSystem.readFile(path)).toEqual(Uint8Array.of(1, 2, 3, 4, 255));
   });
 
+  it('overwrites a range', async () => {
+    await fileSystem.writeFileRange(path, 1, Uint8Array.of(254, 255));
+
+    expect(await fileSystem.readFile(path)).toEqual(Uint8Array.of(1, 254, 255, 4));
+  });
+
   it.each([
     { offset: 1, length: 2, expected: [2, 3] },
     { offset: 1, length: 0, expected: [] },

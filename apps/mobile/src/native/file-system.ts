@@ -18,6 +18,7 @@ export type FileSystemLibrary = Pick<
   | 'readdir'
   | 'readFile'
   | 'unlink'
+  | 'write'
   | 'writeFile'
 > & { stat(path: string): Promise<{ size: number }> };
 
@@ -61,6 +62,7 @@ export function createFileSystem(library: FileSystemLibrary, fileSync: FileSyncM
     getFileSize: async (path) => (await library.stat(path)).size,
     readFile: async (path) => fromBase64(await library.readFile(path, 'base64')),
     writeFile: (path, bytes) => library.writeFile(path, toBase64(bytes), 'base64'),
+    writeFileRange: (path, offset, bytes) => library.write(path, toBase64(bytes), offset, 'base64'),
     appendFile: (path, bytes) => library.appendFile(path, toBase64(bytes), 'base64'),
 
     async readFileRange(path, offset, length) {

@@ -22,6 +22,8 @@ export interface FileSystem {
   readFileRange: (path: string, offset: number, length: number) => Promise<Uint8Array>;
   /** The parent directory must exist. */
   writeFile: (path: string, bytes: Uint8Array) => Promise<void>;
+  /** Overwrites a part of an existing file. */
+  writeFileRange: (path: string, offset: number, bytes: Uint8Array) => Promise<void>;
   /** Creates the file if it is absent. */
   appendFile: (path: string, bytes: Uint8Array) => Promise<void>;
   /** Replaces a file at `destinationPath`. */

@@ -17,6 +17,7 @@ import type {
 import { FileTooLargeError, rethrowWithCode } from './attachment-error';
 import type { BlobStore } from './blob-store';
 import type { PlaintextFile, ProgressOptions } from './file-cipher';
+import { erasePosition } from './position-metadata/erase-position';
 import { runInTemporaryDirectory, type FileDependencies } from './temporary-directory';
 
 const DEFAULT_MIME = 'application/octet-stream';
@@ -29,6 +30,8 @@ const MAX_PIXEL_COUNTS: Record<FileSource, number> = { photos: 5_000_000, docume
 export interface Draft<Content extends AttachmentContent = AttachmentContent> {
   blobId: string;
   content: Content;
+  /** The file is the picked one, except for the position in its metadata. */
+  isPositionErased?: boolean;
 }
 
 export type PhotoSettings = Pick<PhotoEncoding, 'format' | 'maxPixelCount'>;
@@ -40,7 +43,7 @@ export interface DraftDependencies extends FileDependencies {
 
 type ImportedFile = PlaintextFile & Pick<FileContent, 'name' | 'photo'>;
 
-/** Returns null for a file that is sent unchanged. */
+/** Returns null for a file that is not encoded again. */
 export function selectPhotoSettings(
   picked: Pick<PickedFile, 'source' | 'name' | 'mime' | 'sizeBytes'>,
 ): PhotoSettings | null {
@@ -59,6 +62,7 @@ export async function createFileDraft(
   photoSettings: PhotoSettings | null,
   options?: ProgressOptions,
 ): Promise<Draft<FileContent>> {
+  const { blobStore, diagnostics, fileSystem } = dependencies;
   try {
     assertFileSize(picked.sizeBytes ?? 0);
     return await runInTemporaryDirectory(dependencies, async (directory) => {
@@ -66,16 +70,13 @@ export async function createFileDraft(
       const { name, photo, ...plaintext } = photoSettings
         ? await encodePhoto(dependencies, original, `${directory}/photo`, photoSettings)
         : original;
-      assertFileSize(await dependencies.fileSystem.getFileSize(plaintext.path));
-      const { id, file } = await dependencies.blobStore.createDraft(plaintext, options);
-      return { blobId: id, content: { kind: 'file', file, name, photo } };
+      assertFileSize(await fileSystem.getFileSize(plaintext.path));
+      const isPositionErased = await erasePosition(fileSystem, plaintext.path, options?.signal);
+      const { id, file } = await blobStore.createDraft(plaintext, options);
+      return { blobId: id, content: { kind: 'file', file, name, photo }, isPositionErased };
     });
   } finally {
-    await recordFailure(
-      dependencies.diagnostics,
-      'attachments.deleteCopies',
-      picked.deleteCopies(),
-    );
+    await recordFailure(diagnostics, 'attachments.deleteCopies', picked.deleteCopies());
   }
 }
 

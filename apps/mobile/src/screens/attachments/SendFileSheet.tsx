@@ -76,9 +76,22 @@ export function SendFileSheet({
   );
 }
 
-function DraftPreview({ blobId, content }: Draft<FileContent>): ReactElement {
+function DraftPreview(draft: Draft<FileContent>): ReactElement {
+  if (draft.content.photo) return <PhotoPreview {...draft} />;
+  return (
+    <>
+      <FileSummary content={draft.content} />
+      {draft.isPositionErased && (
+        <Text variant="bodySmall" color="textSecondary">
+          Its location tag was removed. Your original is unchanged.
+        </Text>
+      )}
+    </>
+  );
+}
+
+function PhotoPreview({ blobId, content }: Draft<FileContent>): ReactElement {
   const styles = useStyles();
-  if (!content.photo) return <FileSummary content={content} />;
   return (
     <>
       {isInlinePhoto(content) ? (
