@@ -10,7 +10,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { SectionLabel } from '../../components/SectionLabel';
 import { isOutgoingCall } from '../../features/calls/machine/call';
 import type { Contact } from '../../features/contacts/contact-queries';
@@ -19,6 +18,7 @@ import { useServices } from '../../store/account-context';
 import { useStartCall } from '../../store/call-layer-context';
 import { useLiveQuery } from '../../store/use-live-query';
 import { opacities } from '../../theme';
+import { ContactSearchField } from '../contacts/ContactSearchField';
 import { filterContacts } from '../contacts/filter-contacts';
 
 const MIN_INVITEE_COUNT = 2;
@@ -85,12 +85,7 @@ export function NewGroupCallScreen({ navigation }: MainScreenProps<'NewGroupCall
         </>
       }
     >
-      <SearchField
-        label="Search contacts"
-        placeholder="Name or number"
-        value={query}
-        onChangeText={setQuery}
-      />
+      <ContactSearchField value={query} onChangeText={setQuery} />
       <RowList
         data={matches}
         keyExtractor={(contact) => contact.accountId}

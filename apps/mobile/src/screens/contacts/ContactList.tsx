@@ -5,12 +5,12 @@ import { ContactRow } from '../../components/ContactRow';
 import { EmptyState } from '../../components/EmptyState';
 import { NoticeCard } from '../../components/NoticeCard';
 import { RowList } from '../../components/RowList';
-import { SearchField } from '../../components/SearchField';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Tag } from '../../components/Tag';
 import type { Contact } from '../../features/contacts/contact-queries';
 import { useMainNavigation } from '../../navigation/routes';
 import { spacing, useColors } from '../../theme';
+import { ContactSearchField } from './ContactSearchField';
 import { filterContacts } from './filter-contacts';
 import type { AddressBookState } from './use-address-book';
 
@@ -28,12 +28,7 @@ export function ContactList({ contacts, addressBook, addAction }: ContactListPro
 
   return (
     <>
-      <SearchField
-        label="Search contacts"
-        placeholder="Name or number"
-        value={query}
-        onChangeText={setQuery}
-      />
+      <ContactSearchField value={query} onChangeText={setQuery} />
       <RowList
         data={matches}
         keyExtractor={(contact) => contact.accountId}

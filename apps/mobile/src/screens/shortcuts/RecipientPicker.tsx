@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { ContactRow } from '../../components/ContactRow';
 import { EmptyState } from '../../components/EmptyState';
 import { RowList } from '../../components/RowList';
-import { SearchField } from '../../components/SearchField';
 import type { Contact } from '../../features/contacts/contact-queries';
 import { useMainNavigation } from '../../navigation/routes';
+import { ContactSearchField } from '../contacts/ContactSearchField';
 import { filterContacts } from '../contacts/filter-contacts';
 
 interface RecipientPickerProps {
@@ -26,12 +26,7 @@ export function RecipientPicker({
 
   return (
     <>
-      <SearchField
-        label="Search contacts"
-        placeholder="Name or number"
-        value={query}
-        onChangeText={setQuery}
-      />
+      <ContactSearchField value={query} onChangeText={setQuery} />
       <RowList
         data={filterContacts(contacts, query)}
         keyExtractor={({ accountId }) => accountId}
