@@ -1,14 +1,22 @@
 import { connectCall, toggleControl } from './support/call-flows';
 import { expect, test } from './support/fixtures';
-import { pressButton, startChat } from './support/flows';
-import { installMediaProbes } from './support/media-probes';
+import { pressButton, startChat, type User } from './support/flows';
+import { installMediaProbes, type MediaProbes } from './support/media-probes';
 
-test('a video call carries audio and video both ways, and Mute silences it', async ({ signUp }) => {
-  const [caller, callee] = await Promise.all([signUp('Caller'), signUp('Callee')]);
+let caller: User;
+let callee: User;
+let callerProbes: MediaProbes;
+let calleeProbes: MediaProbes;
+
+test.beforeEach(async ({ signUp }) => {
+  [caller, callee] = await Promise.all([signUp('Caller'), signUp('Callee')]);
   await startChat(caller, callee);
-  const callerProbes = await installMediaProbes(caller.page);
-  const calleeProbes = await installMediaProbes(callee.page);
+  callerProbes = await installMediaProbes(caller.page);
+  calleeProbes = await installMediaProbes(callee.page);
   await callerProbes.playTone(400);
+});
+
+test('a video call carries audio and video both ways', async () => {
   await calleeProbes.playTone(1000);
 
   await connectCall(caller, callee, 'Video call');
@@ -21,20 +29,20 @@ test('a video call carries audio and video both ways, and Mute silences it', asy
       .toBeGreaterThan(5);
   }
   await expect(callee.page.getByTestId('remote-video')).not.toHaveJSProperty('videoWidth', 0);
+});
+
+test('Mute silences the microphone', async () => {
+  await connectCall(caller, callee);
+  await expect.poll(() => calleeProbes.getReceivedMedia()).toMatchObject({ frequenciesHz: [400] });
 
   await toggleControl(caller, 'Mute');
+
   await expect.poll(() => calleeProbes.getReceivedMedia()).toMatchObject({ frequenciesHz: [] });
   await expect(callee.page.getByText('Muted')).toBeVisible();
 });
 
 // This is also the only test that fails if frames bypass the encryption transforms.
-test('with a wrong media key nothing is heard or decoded, and the call ends', async ({
-  signUp,
-}) => {
-  const [caller, callee] = await Promise.all([signUp('Caller'), signUp('Callee')]);
-  await startChat(caller, callee);
-  await (await installMediaProbes(caller.page)).playTone(400);
-  const calleeProbes = await installMediaProbes(callee.page);
+test('with a wrong media key, the call ends before anything is heard or decoded', async () => {
   await calleeProbes.corruptReceiveKey();
 
   await pressButton(caller, 'Video call');

@@ -1,24 +1,16 @@
-import { waitUntilConnected } from './support/call-flows';
+import { connectCall } from './support/call-flows';
 import { expect, test } from './support/fixtures';
-import {
-  connectUsers,
-  getMessage,
-  openTab,
-  pressButton,
-  sendText,
-  startChat,
-  type User,
-} from './support/flows';
+import { getMessage, openTab, pressButton, sendText, startChat, type User } from './support/flows';
+
+let caller: User;
+let callee: User;
+
+test.beforeEach(async ({ signUp }) => {
+  [caller, callee] = await Promise.all([signUp('Caller'), signUp('Callee')]);
+  await startChat(caller, callee);
+});
 
 test.describe('a call that does not happen', () => {
-  let caller: User;
-  let callee: User;
-
-  test.beforeEach(async ({ signUp }) => {
-    [caller, callee] = await Promise.all([signUp('Caller'), signUp('Callee')]);
-    await startChat(caller, callee);
-  });
-
   test('links to Settings when the microphone is denied', async () => {
     await caller.runControl('setPermission', 'microphone', 'blocked');
     await pressButton(caller, 'Voice call');
@@ -48,18 +40,13 @@ test.describe('a call that does not happen', () => {
   });
 });
 
-test('a call answered over the lock screen reaches the chat only after unlocking', async ({
-  signUp,
-}) => {
-  const [caller, callee] = await Promise.all([signUp('Caller'), signUp('Callee')]);
-  await connectUsers(caller, callee);
+test('a call answered over the lock screen reaches the chat only after unlocking', async () => {
+  await startChat(callee, caller);
   await sendText(caller, 'confidential');
   await expect(getMessage(callee, 'confidential')).toBeVisible();
   await callee.runControl('setLocked', true);
 
-  await pressButton(caller, 'Voice call');
-  await pressButton(callee, 'Accept');
-  await waitUntilConnected(caller, callee);
+  await connectCall(caller, callee);
 
   await expect(callee.page.getByText('confidential')).toHaveCount(0);
   await expect(callee.page.getByRole('button', { name: /Minimize call|Open chat/ })).toHaveCount(0);
@@ -67,8 +54,21 @@ test('a call answered over the lock screen reaches the chat only after unlocking
   await callee.runControl('setLocked', false);
   await pressButton(callee, 'Open chat');
   await expect(getMessage(callee, 'confidential')).toBeVisible();
-  await expect(callee.page.getByRole('status')).toContainText('also protected by the call’s key');
+});
 
-  await pressButton(callee, /^Return to call/);
-  await expect(callee.page.getByRole('button', { name: 'End call' })).toBeVisible();
+test.describe('the chat during a call', () => {
+  test.beforeEach(async () => {
+    await connectCall(caller, callee);
+    await pressButton(caller, 'Open chat');
+  });
+
+  test("says that the call's key protects it", async () => {
+    await expect(caller.page.getByRole('status')).toContainText('also protected by the call’s key');
+  });
+
+  test('has a bar that returns to the call', async () => {
+    await pressButton(caller, /^Return to call/);
+
+    await expect(caller.page.getByRole('button', { name: 'End call' })).toBeVisible();
+  });
 });

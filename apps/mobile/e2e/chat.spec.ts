@@ -1,11 +1,10 @@
 import { DAY_MS } from '@alcove/protocol';
-import type { Locator } from '@playwright/test';
-import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
-  completeSignUp,
   fillField,
+  getChatRow,
   getMessage,
+  getMessageIcon,
   openChat,
   openTab,
   pressButton,
@@ -22,64 +21,6 @@ test.beforeEach(async ({ signUp }) => {
   await startChat(sender, recipient);
 });
 
-function getStatusIcon(text: string, name: string): Locator {
-  return getMessage(sender, text).getByRole('img', { name, exact: true });
-}
-
-function getChatRow({ page }: Device, title: string): Locator {
-  return page.getByRole('button', { name: title });
-}
-
-test('a message goes from queued to read, and is read only while its chat is in view', async () => {
-  await test.step('queued while offline', async () => {
-    await sender.runControl('setOnline', false);
-    await sendText(sender, 'first');
-    await expect(sender.page.getByRole('status')).toContainText('No connection');
-    await expect(getStatusIcon('first', 'Waiting to send')).toBeVisible();
-  });
-
-  await test.step('delivered, and counted as unread', async () => {
-    await sender.runControl('setOnline', true);
-    await expect(getChatRow(recipient, 'Sender')).toHaveAccessibleName(/first.*1 unread/);
-    await expect(getStatusIcon('first', 'Delivered')).toBeVisible();
-  });
-
-  await test.step('read once the chat opens', async () => {
-    await openChat(recipient, 'Sender');
-    await expect(getStatusIcon('first', 'Read')).toBeVisible();
-  });
-
-  await test.step('not read until the app returns from the background', async () => {
-    await recipient.runControl('setAppStatus', 'background');
-    await sendText(sender, 'second');
-    await expect(getMessage(recipient, 'second')).toBeAttached();
-    // Receipts arrive in order, so a read receipt for "second" would precede this one.
-    await sendText(sender, 'third');
-    await expect(getStatusIcon('third', 'Delivered')).toBeVisible();
-    await expect(getStatusIcon('second', 'Delivered')).toBeVisible();
-
-    await recipient.runControl('setAppStatus', 'active');
-    await expect(getStatusIcon('second', 'Read')).toBeVisible();
-  });
-});
-
-test('a message to someone who signed out says why it failed, and can be retried', async ({
-  server,
-}) => {
-  await openTab(recipient, 'Settings');
-  await pressButton(recipient, 'Sign out');
-  await pressButton(recipient, 'Sign out and erase');
-  await pressButton(recipient, 'Done');
-
-  await sendText(sender, 'hello');
-  await expect(getMessage(sender, 'hello')).toContainText('They aren’t signed in on any phone.');
-
-  await completeSignUp(recipient, server);
-  await expect(getMessage(sender, 'added a device')).toBeVisible();
-  await pressButton(sender, 'Retry');
-  await expect(getChatRow(recipient, 'Sender')).toContainText('hello');
-});
-
 test('nothing arrives from an unknown sender while they are blocked', async ({ server }) => {
   await sendText(sender, 'first');
   await openChat(recipient, 'Sender');
@@ -87,9 +28,7 @@ test('nothing arrives from an unknown sender while they are blocked', async ({ s
   await pressButton(recipient, 'Block');
   await expect(recipient.page.getByRole('heading', { name: /You blocked/ })).toBeVisible();
   await sendText(sender, 'second');
-  await expect(
-    getMessage(sender, 'second').getByRole('img', { name: /Sent|Delivered/ }),
-  ).toBeVisible();
+  await expect(getMessageIcon(sender, 'second', /Sent|Delivered/)).toBeVisible();
   await expect.poll(() => server.executeSql('select nonce from envelopes')).toHaveLength(0);
   await pressButton(recipient, 'Unblock');
   await pressButton(recipient, 'Add to contacts');
@@ -100,22 +39,26 @@ test('nothing arrives from an unknown sender while they are blocked', async ({ s
   await expect(recipient.page.getByText('Not in your contacts')).toBeHidden();
 });
 
-test('a chat reopens the next day with its dated history and its draft', async ({
-  advanceTime,
-}) => {
-  await sendText(sender, 'hello');
+test('a draft survives a restart', async () => {
   await fillField(sender, 'Message', 'unfinished');
   await openTab(sender, 'Chats');
   await expect(getChatRow(sender, 'Recipient')).toContainText('Draft: unfinished');
 
-  await sender.killApp();
-  await advanceTime(DAY_MS);
   await sender.launchApp();
   await openChat(sender, 'Recipient');
-  await pressButton(sender, 'Send');
 
-  await expect(getMessage(sender, 'hello').getByRole('heading')).toHaveText('Yesterday');
-  await expect(getMessage(sender, 'unfinished').getByRole('heading')).toHaveText('Today');
+  await expect(sender.page.getByRole('textbox', { name: 'Message' })).toHaveValue('unfinished');
+});
+
+test("each day's first message has its date above it", async ({ advanceTime }) => {
+  await sendText(sender, 'first');
+  await expect(getMessage(sender, 'first')).toBeVisible();
+
+  await advanceTime(DAY_MS);
+  await sendText(sender, 'second');
+
+  await expect(getMessage(sender, 'first').getByRole('heading')).toHaveText('Yesterday');
+  await expect(getMessage(sender, 'second').getByRole('heading')).toHaveText('Today');
 });
 
 test.describe('a chat with two messages', () => {

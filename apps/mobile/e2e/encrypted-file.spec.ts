@@ -1,29 +1,15 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { readFile, truncate, writeFile } from 'node:fs/promises';
-import type { Locator } from '@playwright/test';
-import { attachFile, chooseFile, exportFile, sendFile } from './support/attachment-flows';
+import { attachFile, exportFile, sendFile } from './support/attachment-flows';
 import { expect, test } from './support/fixtures';
-import {
-  connectUsers,
-  fillField,
-  getMessage,
-  openTab,
-  pressButton,
-  requestCode,
-  sendText,
-  startChat,
-} from './support/flows';
-import { createTestPhoto, GPS_LATITUDE } from './support/test-photo';
+import { connectUsers, getMessage, pressButton, startChat } from './support/flows';
+import { createTestPhoto, expectUprightTestPhoto, GPS_LATITUDE } from './support/test-photo';
 
 const MEGABYTE = 1024 * 1024;
 const PDF_HEADER = '%PDF-1.7\n';
 
 function computeSha256(bytes: Buffer) {
   return createHash('sha256').update(bytes).digest('hex');
-}
-
-async function expectUprightTestPhoto(container: Locator) {
-  await expect(container.locator('img').last()).toHaveJSProperty('naturalHeight', 80);
 }
 
 test('a 2 MB PDF opens intact, and the relay stores only ciphertext', async ({
@@ -76,26 +62,12 @@ test('a photo sent as a file arrives upright and without its position', async ({
   expect(saved.buffer.includes(GPS_LATITUDE, 0, 'hex')).toBe(false);
 });
 
-test('an avatar from Profile setup reaches a contact until it is removed', async ({
-  openDevice,
-  server,
-  signUp,
-}) => {
-  const [device, contact] = await Promise.all([openDevice(), signUp('Contact')]);
-  const owner = { ...device, displayName: 'Owner', phoneE164: '+12025550109' };
-  await fillField(owner, 'Code', await requestCode(owner, server, owner.phoneE164));
-  await chooseFile(owner, 'Add a photo', await createTestPhoto(owner.page));
-  await expect(owner.page.getByRole('button', { name: 'Change photo' })).toBeVisible();
-  await fillField(owner, 'Display name', owner.displayName);
-  await pressButton(owner, 'Continue');
-  await connectUsers(owner, contact);
-  await sendText(owner, 'hello');
-  await expectUprightTestPhoto(contact.page.locator('body'));
+test('a video loses its position before it is sent', async ({ signUp, createAccount }) => {
+  const sender = await signUp('Sender');
+  await startChat(sender, await createAccount('Recipient'));
+  const buffer = Buffer.from('\0\0\0\x08ftyp\0\0\0\0©xyz+48.8584+002.2945/', 'latin1');
 
-  await openTab(owner, 'Settings');
-  await pressButton(owner, /Owner/);
-  await pressButton(owner, 'Remove photo');
-  await pressButton(owner, 'Save');
+  await attachFile(sender, 'File', { name: 'site.mov', mimeType: 'video/quicktime', buffer });
 
-  await expect(contact.page.locator('img')).toHaveCount(0);
+  await expect(sender.page.getByRole('dialog')).toContainText('Its location tag was removed');
 });

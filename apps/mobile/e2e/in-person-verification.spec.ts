@@ -6,7 +6,7 @@ import {
   verifyInPerson,
 } from './support/contact-flows';
 import { expect, test } from './support/fixtures';
-import { connectUsers, getMessage, pressButton, sendText } from './support/flows';
+import { connectUsers, getMessage, pressButton, sendText, type User } from './support/flows';
 
 test('the code and a tap turn a purple contact green everywhere', async ({ signUp }) => {
   const [first, second] = await Promise.all([
@@ -26,25 +26,35 @@ test('the code and a tap turn a purple contact green everywhere', async ({ signU
   ]);
 });
 
-test('two iPhones verify with the code alone, once both say that it matches', async ({
-  signUp,
-}) => {
-  const users = await Promise.all([
-    signUp('First', { operatingSystem: 'ios' }),
-    signUp('Second', { operatingSystem: 'ios' }),
-  ]);
-  const [first, second] = users;
-  await connectUsers(first, second);
-  await startVerification(first, second);
+test.describe('two iPhones', () => {
+  let users: [User, User];
 
-  await pressButton(first, 'Codes match');
-  await pressButton(second, 'They’re different');
-  await expectHeadingOnEach(users, 'The keys don’t match');
+  test.beforeEach(async ({ signUp }) => {
+    users = await Promise.all([
+      signUp('First', { operatingSystem: 'ios' }),
+      signUp('Second', { operatingSystem: 'ios' }),
+    ]);
+    await connectUsers(...users);
+    await startVerification(...users);
+  });
 
-  await pressOnEach(users, 'Try again');
-  await pressOnEach(users, 'Codes match');
-  await pressOnEach(users, 'Verify with the code alone');
-  for (const { page } of users) {
-    await expect(page.getByRole('img', { name: 'Verified' })).toBeVisible();
-  }
+  test('verify with the code alone', async () => {
+    await pressOnEach(users, 'Codes match');
+    await pressOnEach(users, 'Verify with the code alone');
+
+    for (const { page } of users) {
+      await expect(page.getByRole('img', { name: 'Verified' })).toBeVisible();
+    }
+  });
+
+  test('have to start again if one says that the codes differ', async () => {
+    const [first, second] = users;
+
+    await pressButton(first, 'Codes match');
+    await pressButton(second, 'They’re different');
+
+    await expectHeadingOnEach(users, 'The keys don’t match');
+    await pressOnEach(users, 'Try again');
+    await expect(first.page.getByRole('button', { name: 'Codes match' })).toBeVisible();
+  });
 });

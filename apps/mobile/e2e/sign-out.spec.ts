@@ -1,6 +1,14 @@
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
-import { completeSignUp, openTab, pressButton, sendText, startChat } from './support/flows';
+import {
+  completeSignUp,
+  openTab,
+  pressButton,
+  sendText,
+  signOut,
+  startChat,
+  type User,
+} from './support/flows';
 
 const ACTIVE_DEVICES_SQL = 'select id from devices where removed_at is null';
 
@@ -16,24 +24,31 @@ function countKeystoreEntries({ page }: Device): Promise<number> {
   );
 }
 
-test('sign-out erases the keys, and signing back in creates new ones', async ({
-  signUp,
-  server,
-}) => {
+test('sign-out erases the keystore entry', async ({ signUp }) => {
   const user = await signUp('User');
-  const previousKeyCode = await readKeyCode(user);
   expect(await countKeystoreEntries(user)).toBe(1);
 
-  await openTab(user, 'Settings');
-  await pressButton(user, 'Sign out');
-  await pressButton(user, 'Sign out and erase');
+  await signOut(user);
 
-  await expect(user.page.getByRole('heading', { name: 'Erased from this phone' })).toBeVisible();
   expect(await countKeystoreEntries(user)).toBe(0);
-  await expect.poll(() => server.executeSql(ACTIVE_DEVICES_SQL)).toHaveLength(0);
+});
 
+test('sign-out removes the device from the relay', async ({ signUp, server }) => {
+  const user = await signUp('User');
+
+  await signOut(user);
+
+  await expect.poll(() => server.executeSql(ACTIVE_DEVICES_SQL)).toHaveLength(0);
+});
+
+test('signing back in creates new keys', async ({ signUp, server }) => {
+  const user = await signUp('User');
+  const previousKeyCode = await readKeyCode(user);
+  await signOut(user);
   await pressButton(user, 'Done');
+
   await completeSignUp(user, server);
+
   expect(await readKeyCode(user)).not.toBe(previousKeyCode);
 });
 
@@ -54,22 +69,28 @@ test('an offline sign-out warns about unsent messages and still erases', async (
   await expect(sender.page.getByRole('heading', { name: 'Erased from this phone' })).toBeVisible();
 });
 
-test('account deletion erases the phone only after the server confirms', async ({
-  signUp,
-  server,
-}) => {
-  const user = await signUp('User');
-  await openTab(user, 'Settings');
-  await pressButton(user, 'Delete account');
+test.describe('account deletion while offline', () => {
+  let user: User;
 
-  await user.runControl('setOnline', false);
-  await pressButton(user, 'Delete account and erase');
-  await expect(user.page.getByRole('alert')).toContainText('No connection');
-  expect(await countKeystoreEntries(user)).toBe(1);
+  test.beforeEach(async ({ signUp }) => {
+    user = await signUp('User');
+    await openTab(user, 'Settings');
+    await pressButton(user, 'Delete account');
+    await user.runControl('setOnline', false);
+    await pressButton(user, 'Delete account and erase');
+    await expect(user.page.getByRole('alert')).toContainText('No connection');
+  });
 
-  await user.runControl('setOnline', true);
-  await pressButton(user, 'Delete account and erase');
-  await expect(user.page.getByText('Account deleted')).toBeVisible();
-  expect(await countKeystoreEntries(user)).toBe(0);
-  expect(await server.executeSql('select id from accounts')).toHaveLength(0);
+  test('erases nothing', async () => {
+    expect(await countKeystoreEntries(user)).toBe(1);
+  });
+
+  test('succeeds when it is repeated online', async ({ server }) => {
+    await user.runControl('setOnline', true);
+    await pressButton(user, 'Delete account and erase');
+
+    await expect(user.page.getByText('Account deleted')).toBeVisible();
+    expect(await countKeystoreEntries(user)).toBe(0);
+    expect(await server.executeSql('select id from accounts')).toHaveLength(0);
+  });
 });

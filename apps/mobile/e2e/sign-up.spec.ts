@@ -28,34 +28,44 @@ test('an invisible name is refused', async ({ openDevice, server }) => {
   await expect(device.page.getByRole('alert')).toHaveText('Enter a name.');
 });
 
-test('an unreachable server keeps the number and the code', async ({ openDevice, server }) => {
+test('a national number takes the code of the chosen country', async ({ openDevice }) => {
   const device = await openDevice();
-  const { page } = device;
   await pressButton(device, 'Continue with phone number');
   await pressButton(device, /Country code/);
-  await page.getByRole('searchbox').fill('united king');
+  await device.page.getByRole('searchbox').fill('united king');
   await pressButton(device, /United Kingdom/);
 
-  await test.step('the number', async () => {
-    await server.stopServer();
-    await fillField(device, 'Phone number', '020 7946 0123');
-    await pressButton(device, 'Send code');
-    await expect(page.getByRole('alert')).toContainText('No connection');
+  await fillField(device, 'Phone number', '020 7946 0123');
+  await pressButton(device, 'Send code');
 
-    await server.restartServer();
-    await pressButton(device, 'Send code');
-    await expect(page.getByText('Sent to +44 20 7946 0123')).toBeVisible();
-  });
+  await expect(device.page.getByText('Sent to +44 20 7946 0123')).toBeVisible();
+});
 
-  await test.step('the code', async () => {
-    await server.stopServer();
-    await fillField(device, 'Code', server.getLastCode('+442079460123'));
-    await expect(page.getByRole('alert')).toContainText('No connection');
+test('an unreachable server keeps the number', async ({ openDevice, server }) => {
+  const device = await openDevice();
+  await pressButton(device, 'Continue with phone number');
+  await server.stopServer();
+  await fillField(device, 'Phone number', PHONE_E164);
+  await pressButton(device, 'Send code');
+  await expect(device.page.getByRole('alert')).toContainText('No connection');
 
-    await server.restartServer();
-    await pressButton(device, 'Try again');
-    await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
-  });
+  await server.restartServer();
+  await pressButton(device, 'Send code');
+
+  await expect(device.page.getByText('Sent to +1 202 555 0101')).toBeVisible();
+});
+
+test('an unreachable server keeps the code', async ({ openDevice, server }) => {
+  const device = await openDevice();
+  const code = await requestCode(device, server, PHONE_E164);
+  await server.stopServer();
+  await fillField(device, 'Code', code);
+  await expect(device.page.getByRole('alert')).toContainText('No connection');
+
+  await server.restartServer();
+  await pressButton(device, 'Try again');
+
+  await expect(device.page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
 });
 
 test('wrong codes count down to a 10-minute lockout', async ({ openDevice, server }) => {

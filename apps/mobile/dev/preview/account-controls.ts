@@ -1,5 +1,6 @@
 import type { Lifecycle } from '../../src/application/lifecycle';
 import type { LifecycleState } from '../../src/application/lifecycle-state';
+import { voiceProfiles } from '../../src/database/schema/voice-profiles';
 import type { DevServerClient } from './dev-server-client';
 
 /** Set-up for end-to-end tests of other screens. It calls the services that the screens call. */
@@ -7,6 +8,8 @@ export interface AccountControls {
   signUp: (phoneE164: string, displayName: string) => Promise<void>;
   /** Resolves the contact's account id. */
   addContact: (phoneE164: string, localName: string) => Promise<string>;
+  /** Stores the profile of no real voice. Learning one takes half a minute of speech. */
+  addVoiceProfile: (accountId: string) => Promise<void>;
 }
 
 function waitForState<Status extends LifecycleState['status']>(
@@ -45,6 +48,14 @@ export function createAccountControls(
         throw new Error(`adding the contact ${phoneE164} ended with ${result.status}`);
       }
       return result.accountId;
+    },
+
+    async addVoiceProfile(accountId) {
+      const { services } = await waitForState(lifecycle, 'signedIn');
+      const profile = { accountId, modelId: 'test', embedding: new Uint8Array(1) };
+      await services.database.runTransaction((transaction) =>
+        transaction.insert(voiceProfiles).values(profile),
+      );
     },
   };
 }

@@ -1,6 +1,6 @@
 import { expect, type Locator } from '@playwright/test';
 import type { Device } from './device';
-import { pressButton } from './flows';
+import { openTab, pressButton, startChat, type Account } from './flows';
 
 /** Calls from the chat that is open on `caller`, and accepts on `callee`. */
 export async function connectCall(
@@ -11,6 +11,17 @@ export async function connectCall(
   await pressButton(caller, buttonName);
   await pressButton(callee, 'Accept');
   await waitUntilConnected(caller, callee);
+}
+
+/** Adds `invitees` as contacts, and rings them from New group call. */
+export async function startGroupCall(caller: Device, invitees: Account[]): Promise<void> {
+  for (const invitee of invitees) await startChat(caller, invitee);
+  await openTab(caller, 'Calls');
+  await pressButton(caller, 'New group call');
+  for (const { displayName } of invitees) {
+    await caller.page.getByRole('checkbox', { name: displayName }).click();
+  }
+  await pressButton(caller, `Call ${invitees.length} people`);
 }
 
 export async function waitUntilConnected(...devices: Device[]): Promise<void> {

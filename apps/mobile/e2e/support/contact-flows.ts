@@ -1,9 +1,9 @@
 // Steps through Contact details and in-person verification.
 import { expect, type Locator } from '@playwright/test';
 import type { Device } from './device';
-import { openChat, openTab, pressButton, type User } from './flows';
+import { openChat, openTab, pressButton, type Account, type User } from './flows';
 
-export async function openContactDetails(device: Device, { displayName }: User): Promise<void> {
+export async function openContactDetails(device: Device, { displayName }: Account): Promise<void> {
   await openTab(device, 'Contacts');
   await device.page.getByRole('button', { name: displayName }).click();
   await expect(device.page.getByRole('heading', { name: 'Safety number' })).toBeVisible();

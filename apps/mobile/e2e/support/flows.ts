@@ -42,6 +42,14 @@ export async function completeSignUp(user: User, server: TestServer): Promise<vo
   await expect(user.page.getByRole('textbox', { name: 'Display name' })).toBeHidden();
 }
 
+/** From any screen to the result of the wipe. */
+export async function signOut(device: Device): Promise<void> {
+  await openTab(device, 'Settings');
+  await pressButton(device, 'Sign out');
+  await pressButton(device, 'Sign out and erase');
+  await expect(device.page.getByRole('heading', { name: 'Erased from this phone' })).toBeVisible();
+}
+
 /** Goes back until the tab bar shows, then selects a tab. */
 export async function openTab({ page }: Device, name: keyof TabParamList): Promise<void> {
   const tab = page.getByRole('tab', { name });
@@ -82,7 +90,7 @@ export async function connectUsers(first: User, second: User): Promise<void> {
 /** Opens a conversation from the Chats list, which holds those that have a message. */
 export async function openChat(device: Device, title: string): Promise<void> {
   await openTab(device, 'Chats');
-  await device.page.getByRole('button', { name: title }).first().click();
+  await getChatRow(device, title).first().click();
 }
 
 export async function sendText(device: Device, text: string): Promise<void> {
@@ -90,8 +98,17 @@ export async function sendText(device: Device, text: string): Promise<void> {
   await pressButton(device, 'Send');
 }
 
+export function getChatRow({ page }: Device, title: string): Locator {
+  return page.getByRole('button', { name: title });
+}
+
 export function getMessage({ page }: Device, text: string | RegExp): Locator {
   return page.getByRole('listitem').filter({ hasText: text });
+}
+
+/** The icon of a message's status or transport. */
+export function getMessageIcon(device: Device, text: string, name: string | RegExp): Locator {
+  return getMessage(device, text).getByRole('img', { name, exact: true });
 }
 
 function getComposer({ page }: Device): Locator {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestFile } from './attachment-flows';
 
 /** 38° 53′ 42″ as three Exif rationals. */
@@ -19,4 +19,8 @@ export async function createTestPhoto(page: Page): Promise<TestFile> {
   const exif = Buffer.from(EXIF_SEGMENT.join('').replaceAll(' ', ''), 'hex');
   const buffer = Buffer.concat([jpeg.subarray(0, 2), exif, jpeg.subarray(2)]);
   return { name: 'site.jpg', mimeType: 'image/jpeg', buffer };
+}
+
+export async function expectUprightTestPhoto(container: Locator): Promise<void> {
+  await expect(container.locator('img').last()).toHaveJSProperty('naturalHeight', 80);
 }
