@@ -1,3 +1,4 @@
+import { openContactDetails } from './support/contact-flows';
 import { expect, test } from './support/fixtures';
 import { connectUsers, pressButton, startChat } from './support/flows';
 import { installMediaProbes } from './support/media-probes';
@@ -53,3 +54,22 @@ test('without the microphone, recording offers the system settings', async ({
   await expect(sender.page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
   await expect(sender.page.getByRole('timer')).toHaveCount(0);
 });
+
+for (const { action, confirmation } of [
+  { action: 'Delete chat', confirmation: 'Delete from this phone' },
+  { action: 'Remove contact', confirmation: 'Remove and delete' },
+]) {
+  test(`${action} discards an unsent recording`, async ({ signUp, createAccount }) => {
+    const [sender, recipient] = await Promise.all([signUp('Sender'), createAccount('Recipient')]);
+    await startChat(sender, recipient);
+    await pressButton(sender, 'Record voice note');
+    await expect(sender.page.getByRole('timer')).not.toHaveText('0:00');
+    await openContactDetails(sender, recipient);
+
+    await pressButton(sender, action);
+    await pressButton(sender, confirmation);
+
+    await startChat(sender, recipient);
+    await expect(sender.page.getByRole('button', { name: 'Record voice note' })).toBeVisible();
+  });
+}

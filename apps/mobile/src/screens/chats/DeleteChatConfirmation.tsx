@@ -13,10 +13,11 @@ export function DeleteChatConfirmation({
   conversationId,
   onClose,
 }: DeleteChatConfirmationProps): ReactElement {
-  const { conversations } = useServices();
+  const { conversations, voiceRecorder } = useServices();
   const showToast = useToast();
   const [deleteChat] = useAsyncAction(async () => {
     onClose();
+    await voiceRecorder.discardRecording(conversationId);
     await conversations.deleteConversation(conversationId);
     showToast('Chat deleted');
   });

@@ -57,12 +57,13 @@ function RemoveContactConfirmation({
   onClose,
 }: RemoveContactConfirmationProps): ReactElement {
   const navigation = useMainNavigation();
-  const { contacts } = useServices();
-  const [removeContact] = useAsyncAction(() => {
+  const { contacts, voiceRecorder } = useServices();
+  const [removeContact] = useAsyncAction(async () => {
     onClose();
     // The chat closes first, or it would save its draft again after the deletion.
     navigation.popToTop();
-    return contacts.removeContact(contact.accountId);
+    await voiceRecorder.discardRecording(contact.accountId);
+    await contacts.removeContact(contact.accountId);
   });
   const consequence = contact.isBlocked ? 'They stay blocked.' : 'They can still write to you.';
   return (
