@@ -93,6 +93,24 @@ describe.each(['android', 'ios'] as const)('on %s', (operatingSystem) => {
     },
   );
 
+  it.each([
+    { format: 'JPEG', header: '\xff\xd8\xff', expectedName: 'scan.jpg' },
+    { format: 'PNG', header: '\x89PNG', expectedName: 'scan.png' },
+    { format: 'WebP', header: 'RIFF\0\0\0\0WEBP', expectedName: 'scan.jpg' },
+    { format: 'HEIC', header: '\0\0\0\x18ftypheic', expectedName: 'scan.jpg' },
+    { format: 'CR3', header: '\0\0\0\x18ftypcrx ', expectedName: 'scan.jpg' },
+  ])('encodes a $format photo that has no extension', async ({ header, expectedName }) => {
+    const contents = Buffer.concat([Buffer.from(header, 'latin1'), PHOTO.contents]);
+    const file = { name: 'scan', mime: 'application/octet-stream', contents };
+
+    const { content } = await prepareFile(sender, file);
+
+    expect(content).toMatchObject({
+      name: expectedName,
+      file: { sha256: computeSha256(createFakePhoto(PIXELS)) },
+    });
+  });
+
   it('sends a video without its position', async () => {
     const video = {
       name: 'site.mov',

@@ -12,12 +12,7 @@ import { AttachmentError } from './attachment-error';
 import { insertBlob } from './blob-rows';
 import type { BlobStore, PlaintextRequest } from './blob-store';
 import type { ProgressOptions } from './file-cipher';
-import {
-  createFileDraft,
-  selectPhotoSettings,
-  type Draft,
-  type DraftDependencies,
-} from './file-drafts';
+import { createFileDraft, type Draft, type DraftDependencies } from './file-drafts';
 
 export interface AttachmentService extends Pick<BlobStore, 'discardDraft' | 'readImageUri'> {
   /** Encrypts a picked file. Rejects with a `FileTooLargeError` or an `AttachmentError`. */
@@ -60,8 +55,7 @@ export function createAttachmentService(dependencies: Dependencies): AttachmentS
   return {
     discardDraft: blobStore.discardDraft,
     readImageUri: blobStore.readImageUri,
-    prepareFile: (picked, options) =>
-      createFileDraft(dependencies, picked, selectPhotoSettings(picked), options),
+    prepareFile: (picked, options) => createFileDraft(dependencies, picked, options),
     sendDraft: (conversationId, { blobId, content }) =>
       database.runTransaction(async (transaction) => {
         const { sequence } = await messaging.addMessage(transaction, conversationId, content);

@@ -101,7 +101,8 @@ export function createAvatarService(dependencies: Dependencies): AvatarService {
   return {
     store,
     loadImage: (blobId) => recordFailure(diagnostics, 'avatars.loadImage', loadImage(blobId)),
-    prepareAvatar: (picked) => createFileDraft(dependencies, picked, AVATAR_SETTINGS),
+    prepareAvatar: (picked) =>
+      createFileDraft(dependencies, picked, { photoSettings: AVATAR_SETTINGS }),
     setOwnAvatar: (draft) =>
       database.runTransaction(async (transaction) => {
         await releaseAvatar(transaction, ownAccountId);

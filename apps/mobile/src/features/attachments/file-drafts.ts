@@ -17,12 +17,14 @@ import type {
 import { FileTooLargeError, rethrowWithCode } from './attachment-error';
 import type { BlobStore } from './blob-store';
 import type { PlaintextFile, ProgressOptions } from './file-cipher';
+import { detectFileFormat, type FileFormat } from './file-format';
 import { erasePosition } from './position-metadata/erase-position';
 import { runInTemporaryDirectory, type FileDependencies } from './temporary-directory';
 
 const DEFAULT_MIME = 'application/octet-stream';
 /** The formats that phone cameras write, as a MIME subtype or an extension. */
-const PHOTO_FORMAT = /^(image\/|\.)(jpe?g|png|hei[cf]|avif|webp|(x-adobe-)?dng)$/i;
+const PHOTO_TYPE = /^(image\/|\.)(jpe?g|png|hei[cf]|avif|webp|(x-adobe-)?dng)$/i;
+const PHOTO_FORMATS: (FileFormat | null)[] = ['jpeg', 'png', 'webp', 'heif'];
 const PHOTO_EXTENSIONS = { jpeg: '.jpg', png: '.png' };
 const MAX_PIXEL_COUNTS: Record<FileSource, number> = { photos: 5_000_000, documents: 25_000_000 };
 
@@ -41,37 +43,40 @@ export interface DraftDependencies extends FileDependencies {
   photoEncoder: PhotoEncoder;
 }
 
+interface DraftOptions extends ProgressOptions {
+  /** By default they depend on the picked file. */
+  photoSettings?: PhotoSettings;
+}
+
 type ImportedFile = PlaintextFile & Pick<FileContent, 'name' | 'photo'>;
 
 /** Returns null for a file that is not encoded again. */
-export function selectPhotoSettings(
-  picked: Pick<PickedFile, 'source' | 'name' | 'mime' | 'sizeBytes'>,
-): PhotoSettings | null {
+function selectPhotoSettings(picked: PickedFile, format: FileFormat | null): PhotoSettings | null {
   const { source, name, mime, sizeBytes } = picked;
   const types = [mime ?? '', splitFileName(name).extension];
-  const isPhoto =
-    source === 'photos' || (sizeBytes !== 0 && types.some((type) => PHOTO_FORMAT.test(type)));
-  if (!isPhoto) return null;
-  return { format: mime === 'image/png' ? 'png' : 'jpeg', maxPixelCount: MAX_PIXEL_COUNTS[source] };
+  const hasPhotoType = sizeBytes !== 0 && types.some((type) => PHOTO_TYPE.test(type));
+  if (source !== 'photos' && !hasPhotoType && !PHOTO_FORMATS.includes(format)) return null;
+  return { format: format === 'png' ? 'png' : 'jpeg', maxPixelCount: MAX_PIXEL_COUNTS[source] };
 }
 
 /** Leaves no plaintext behind, whether it resolves or rejects. */
 export async function createFileDraft(
   dependencies: DraftDependencies,
   picked: PickedFile,
-  photoSettings: PhotoSettings | null,
-  options?: ProgressOptions,
+  options: DraftOptions = {},
 ): Promise<Draft<FileContent>> {
   const { blobStore, diagnostics, fileSystem } = dependencies;
   try {
     assertFileSize(picked.sizeBytes ?? 0);
     return await runInTemporaryDirectory(dependencies, async (directory) => {
       const original = await importFile(picked, `${directory}/original`);
+      const format = await detectFileFormat(fileSystem, original.path);
+      const photoSettings = options.photoSettings ?? selectPhotoSettings(picked, format);
       const { name, photo, ...plaintext } = photoSettings
         ? await encodePhoto(dependencies, original, `${directory}/photo`, photoSettings)
         : original;
       assertFileSize(await fileSystem.getFileSize(plaintext.path));
-      const isPositionErased = await erasePosition(fileSystem, plaintext.path, options?.signal);
+      const isPositionErased = await erasePosition(fileSystem, plaintext.path, options.signal);
       const { id, file } = await blobStore.createDraft(plaintext, options);
       return { blobId: id, content: { kind: 'file', file, name, photo }, isPositionErased };
     });

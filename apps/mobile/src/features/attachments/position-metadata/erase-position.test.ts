@@ -78,10 +78,35 @@ it('changes nothing but the box with the position', async () => {
   );
 });
 
-it('finds a position after a box with a 64-bit size', async () => {
-  const boxes = ['\0\0\0\x08ftyp', '\0\0\0\x01mdat\0\0\0\0\0\0\0\x10', '\0\0\0\0©xyz+48.8+002.2/'];
+it('changes nothing but the GPS directory and its values', async () => {
+  const original = readFixture('big-endian.tiff');
 
-  expect((await eraseInCopy(Buffer.from(boxes.join(''), 'latin1'))).isErased).toBe(true);
+  const { contents } = await eraseInCopy(original);
+
+  // `exiftool -v3` lists these offsets.
+  expect(contents).toEqual(original.fill(0, 0xb6, 0x128));
+});
+
+it('changes nothing but the XMP packet', async () => {
+  const original = readFixture('xmp.tiff');
+  const emptyPacket = '<x:xmpmeta xmlns:x="adobe:ns:meta/"/>';
+
+  const { contents } = await eraseInCopy(original);
+
+  expect(contents.toString('latin1')).toBe(
+    original
+      .toString('latin1')
+      .replace(/<\?xpacket.*\?>/s, ({ length }) => emptyPacket.padEnd(length)),
+  );
+});
+
+it.each([
+  ['after a 64-bit size', '\0\0\0\x01mdat\0\0\0\0\0\0\0\x10\0\0\0\0©xyz+48.8+002.2/'],
+  ['in a file without `ftyp`', '\0\0\0\0moov\0\0\0\0©xyz+48.8+002.2/'],
+  ['by its coordinates', '\0\0\0\0moov\0\0\0\0meta location +48.8584+002.2945/'],
+  ['by its key', '\0\0\0\0moov\0\0\0\0meta location.ISO6709 +4851.504+00217.670/'],
+])('finds a position %s', async (_description, boxes) => {
+  expect((await eraseInCopy(Buffer.from(boxes, 'latin1'))).isErased).toBe(true);
 });
 
 it('ends on a TIFF page that follows itself', async () => {

@@ -1,11 +1,8 @@
 import type { FileSystem } from '../../../platform/file-system';
+import { detectFileFormat } from '../file-format';
 import { eraseMp4Position } from './mp4';
 import { openRandomAccessFile } from './random-access-file';
 import { eraseTiffPosition } from './tiff';
-
-const SIGNATURE_BYTES = 8;
-const MP4_SIGNATURE = /^.{4}ftyp/s;
-const TIFF_SIGNATURE = /^(II\*\0|MM\0\*).{4}/s;
 
 /**
  * Overwrites the position in the metadata of a video or a TIFF image, and resolves whether it had
@@ -16,10 +13,8 @@ export async function erasePosition(
   path: string,
   signal?: AbortSignal,
 ): Promise<boolean> {
+  const format = await detectFileFormat(fileSystem, path);
+  if (format !== 'mp4' && format !== 'tiff') return false;
   const file = await openRandomAccessFile(fileSystem, path, signal);
-  const header = await file.readRange({ offset: 0, length: SIGNATURE_BYTES });
-  const signature = String.fromCharCode(...header);
-  if (MP4_SIGNATURE.test(signature)) return eraseMp4Position(file);
-  if (TIFF_SIGNATURE.test(signature)) return eraseTiffPosition(file);
-  return false;
+  return format === 'mp4' ? eraseMp4Position(file) : eraseTiffPosition(file);
 }
