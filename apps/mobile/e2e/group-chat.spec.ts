@@ -34,5 +34,5 @@ test('a member who leaves is named in the chat instead of the title', async () =
   await pressButton(member, 'Leave');
 
   await expect(getMessage(caller, 'left the group')).toContainText('First');
-  await expect(caller.page.getByRole('button', { name: /^Second/ })).toBeVisible();
+  await expect(caller.page.getByRole('button', { name: /^Group with Second/ })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { MAX_CALL_PARTICIPANT_COUNT } from '@alcove/protocol';
 import { afterEach, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { isCallProtected } from '../../src/features/calls/call-protection';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
-import { listNotices, markVerified, waitForText } from '../harness/chat';
+import { markVerified, waitForBadge, waitForText } from '../harness/chat';
 import {
   answerCall,
   connectCall,
@@ -164,32 +164,43 @@ it('opens no connection to a blocked member', async () => {
   expect(listConnections(first)).toHaveLength(1);
 });
 
-describe('a call to a group that members have left', () => {
-  /** Resolves a new caller who knows that `formerMembers` left their group with `first` and `second`. */
-  async function createCallerAfterLeaving(formerMembers: TestClient[]) {
-    const newCaller = await harness.createTestClient();
-    await connectCall(newCaller, [first, second]);
-    const { conversationId } = await waitUntil(() => getCall(newCaller));
-    await resetCalls(harness, [newCaller, first, second]);
-    for (const { services } of formerMembers)
-      await services.conversations.leaveGroup(conversationId);
-    await expect
-      .poll(() => listNotices(newCaller, conversationId))
-      .toHaveLength(formerMembers.length);
-    return newCaller;
+describe('a call to a group that a member has left', () => {
+  let formerMember: TestClient;
+  let groupId: string;
+
+  beforeAll(async () => {
+    formerMember = await harness.createTestClient();
+    await connectCall(caller, [first, formerMember]);
+    groupId = (await waitUntil(() => getCall(caller))).conversationId;
+    await resetCalls(harness, [caller, first, formerMember]);
+    await formerMember.services.conversations.leaveGroup(groupId);
+    await waitForEmptyQueues(harness, [formerMember, caller, first]);
+  });
+
+  function callGroup() {
+    return caller.services.calls.startCall({
+      accountIds: [first.accountId],
+      formerMemberIds: [formerMember.accountId],
+      type: 'voice',
+    });
   }
 
   it('rings only those who remain', async () => {
-    const newCaller = await createCallerAfterLeaving([first]);
+    await callGroup();
 
-    await startCall(newCaller, [first, second]);
-
-    expect(getCall(newCaller)?.invitedIds).toEqual([second.accountId]);
+    expect(getCall(caller)).toMatchObject({
+      conversationId: groupId,
+      invitedIds: [first.accountId],
+    });
   });
 
-  it('is refused if nobody remains', async () => {
-    const newCaller = await createCallerAfterLeaving([first, second]);
+  it("can be accepted after the former member's key has changed", async () => {
+    await markVerified(first, formerMember);
+    await formerMember.reinstallApp();
+    await waitForBadge(first, formerMember, 'keyChanged');
 
-    expect(await startCall(newCaller, [first, second])).toEqual({ reason: 'emptyGroup' });
+    await callGroup();
+
+    expect(await answerCall(first)).toBeNull();
   });
 });

@@ -94,7 +94,7 @@ describe('a member who left', () => {
 
     await leaveGroup(groupId);
 
-    expect((await readGroup(groupId)).title).toBe('Third member');
+    expect((await readGroup(groupId)).title).toBe('Group with Third member');
   });
 
   it('no longer counts for the badge', async () => {

@@ -1,17 +1,15 @@
-import { deriveGroupId, generateRandomId } from '@alcove/crypto';
+import { generateRandomId } from '@alcove/crypto';
 import { memberIdsSchema, type CallParticipant, type CallType } from '@alcove/protocol';
-import { without } from 'es-toolkit/array';
 import type { RelayConnection } from '../../api/relay-connection';
 import type { Database } from '../../database/database';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
-import { findConversationRow } from '../messaging/conversation-queries';
 import type { ConversationService } from '../messaging/conversation-service';
 import type { CallDispatcher } from './call-dispatcher';
 import {
   listMemberAddresses,
   readCallMembers,
+  readCurrentMembers,
   type CallMember,
-  type MemberAddress,
 } from './call-members';
 import {
   canInvite,
@@ -33,6 +31,8 @@ const PERMISSIONS_BY_TYPE: Record<CallType, CapturePermission[]> = {
 export interface CallRequest {
   /** 1 to `MAX_CALL_INVITEE_COUNT` other people. Two or more make a group. */
   accountIds: string[];
+  /** Those who have left the group. They are not rung, but they are part of what identifies it. */
+  formerMemberIds?: string[];
   type: CallType;
 }
 
@@ -69,18 +69,6 @@ export function createCallActions(dependencies: ActionDependencies): CallActions
     store,
   } = dependencies;
 
-  function readMembers(addresses: MemberAddress[]): Promise<CallMember[]> {
-    return database.runQuery((reader) => readCallMembers(reader, addresses));
-  }
-
-  /** The other members, without those who have left the group of `memberIds`. */
-  async function readInvitees(memberIds: string[]): Promise<CallMember[]> {
-    const groupId = deriveGroupId(crypto, memberIds);
-    const group = await database.runQuery((reader) => findConversationRow(reader, groupId));
-    const accountIds = without(memberIds, local.accountId, ...(group?.formerMemberIds ?? []));
-    return readMembers(accountIds.map((accountId) => ({ accountId })));
-  }
-
   async function findRefusal(members: CallMember[], type: CallType): Promise<CallRefusal | null> {
     return (
       findMemberRefusal(members) ??
@@ -89,7 +77,8 @@ export function createCallActions(dependencies: ActionDependencies): CallActions
   }
 
   /** Returns null if the user has left the group. */
-  async function createSetup(memberIds: string[], type: CallType): Promise<CallSetup | null> {
+  async function createSetup(accountIds: string[], type: CallType): Promise<CallSetup | null> {
+    const memberIds = memberIdsSchema.parse([local.accountId, ...accountIds].sort());
     const conversation = await database.runTransaction((transaction) =>
       conversations.resolveConversation(transaction, memberIds, local.accountId),
     );
@@ -116,15 +105,15 @@ export function createCallActions(dependencies: ActionDependencies): CallActions
     }
   }
 
-  async function startCall({ accountIds, type }: CallRequest): Promise<CallRefusal | null> {
+  async function startCall(request: CallRequest): Promise<CallRefusal | null> {
+    const { accountIds, formerMemberIds = [], type } = request;
     if (!(await waitForConnection(connection, clock))) return { reason: 'offline' };
-    const memberIds = memberIdsSchema.parse([local.accountId, ...accountIds].sort());
-    const members = await readInvitees(memberIds);
-    if (members.length === 0) return { reason: 'emptyGroup' };
+    const addresses = accountIds.map((accountId) => ({ accountId }));
+    const members = await database.runQuery((reader) => readCallMembers(reader, addresses));
     const refusal = await findRefusal(members, type);
     if (refusal) return refusal;
     await requestHeadsetPermission(dependencies);
-    const setup = await createSetup(memberIds, type);
+    const setup = await createSetup([...accountIds, ...formerMemberIds], type);
     if (!setup) return { reason: 'leftGroup' };
 
     const invitedIds = members.filter(canInvite).map(({ accountId }) => accountId);
@@ -138,7 +127,10 @@ export function createCallActions(dependencies: ActionDependencies): CallActions
   async function acceptCall(callId: string): Promise<CallRefusal | null> {
     const { call } = store.getState();
     if (call?.callId !== callId || call.phase !== 'ringing') return null;
-    const refusal = await findRefusal(await readMembers(listMemberAddresses(call)), call.type);
+    const members = await database.runQuery((reader) =>
+      readCurrentMembers(reader, call.conversationId, listMemberAddresses(call)),
+    );
+    const refusal = await findRefusal(members, call.type);
     if (refusal) return refusal;
     await requestHeadsetPermission(dependencies);
     await joinCall({ kind: 'userAccepted', callId });

@@ -4,6 +4,7 @@ import { deriveBadgeState } from '../../devices/badge-state';
 import { findDevice } from '../../devices/device-lists';
 import { listUnacceptedFingerprints, readTrust } from '../../devices/trust';
 import { readContact, type Contact } from '../contacts/contact-queries';
+import { findConversationRow } from '../messaging/conversation-queries';
 import { listOtherMemberIds, type Call } from './machine/call';
 
 /** A contact whose badge counts `device` as active, whatever the relay says about it. */
@@ -64,4 +65,18 @@ export async function readCallMembers(
   const members: CallMember[] = [];
   for (const address of addresses) members.push(await readCallMember(reader, address));
   return members;
+}
+
+/** Leaves out those who have left the conversation, unless they have a device in the call. */
+export async function readCurrentMembers(
+  reader: Reader,
+  conversationId: string,
+  addresses: MemberAddress[],
+): Promise<CallMember[]> {
+  const formerMemberIds =
+    (await findConversationRow(reader, conversationId))?.formerMemberIds ?? [];
+  const currentAddresses = addresses.filter(
+    ({ accountId, deviceId }) => deviceId !== undefined || !formerMemberIds.includes(accountId),
+  );
+  return readCallMembers(reader, currentAddresses);
 }

@@ -6,7 +6,7 @@ export type CapturePermission = 'microphone' | 'camera';
 
 /** Why a call cannot be started or accepted. Nothing has been sent or captured. */
 export type CallRefusal =
-  | { reason: 'offline' | 'inAnotherCall' | 'leftGroup' | 'emptyGroup' }
+  | { reason: 'offline' | 'inAnotherCall' | 'leftGroup' }
   | { reason: 'permissionDenied'; permission: CapturePermission }
   | { reason: 'blocked' | 'unreachable' | 'keyChanged'; contact: Contact };
 

@@ -6,11 +6,11 @@ import type { CallDispatcher } from './call-dispatcher';
 import {
   findByAccount,
   listMemberAddresses,
-  readCallMembers,
+  readCurrentMembers,
   type CallMember,
   type MemberAddress,
 } from './call-members';
-import type { CallStore } from './call-store';
+import type { CallState, CallStore } from './call-store';
 import { isPeerActive } from './machine/call';
 
 interface Dependencies {
@@ -18,6 +18,11 @@ interface Dependencies {
   diagnostics: Diagnostics;
   dispatcher: CallDispatcher;
   store: CallStore;
+}
+
+interface MemberSelection {
+  conversationId: string;
+  addresses: MemberAddress[];
 }
 
 /** Keeps `members` current, and drops a peer whom the user blocks or removes during the call. */
@@ -29,14 +34,13 @@ export function startMemberWatcher({
 }: Dependencies): Unsubscribe {
   let stopQuery: Unsubscribe | undefined;
 
-  function watchMembers(addresses: MemberAddress[]): void {
+  function watchMembers(selection: MemberSelection | null, previous: MemberSelection | null): void {
     stopQuery?.();
-    const { members } = store.getState();
-    if (!isEqual(listAccountIds(members), listAccountIds(addresses)))
-      store.setState({ members: [] });
-    if (addresses.length === 0) return;
+    if (selection?.conversationId !== previous?.conversationId) store.setState({ members: [] });
+    if (!selection) return;
+    const { conversationId, addresses } = selection;
     stopQuery = database
-      .watchQuery((reader) => readCallMembers(reader, addresses))
+      .watchQuery((reader) => readCurrentMembers(reader, conversationId, addresses))
       .subscribe(handleMembers, (error) => diagnostics.recordError('call.readMembers', error));
   }
 
@@ -58,11 +62,9 @@ export function startMemberWatcher({
     }
   }
 
-  return store.subscribe(({ call }) => (call ? listMemberAddresses(call) : []), watchMembers, {
-    equalityFn: isEqual,
-  });
+  return store.subscribe(selectMembers, watchMembers, { equalityFn: isEqual });
 }
 
-function listAccountIds(addresses: MemberAddress[]): string[] {
-  return addresses.map(({ accountId }) => accountId);
+function selectMembers({ call }: CallState): MemberSelection | null {
+  return call && { conversationId: call.conversationId, addresses: listMemberAddresses(call) };
 }

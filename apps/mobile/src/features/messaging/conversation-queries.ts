@@ -147,13 +147,12 @@ function buildConversation(row: ConversationRow, contacts: Contact[]): Conversat
   );
   // A group that everyone else has left still needs a title.
   const titleMembers = members.length > 0 ? members : formerMembers;
+  const names = titleMembers.map(({ displayName }) => displayName).sort();
+  const prefix = !row.contactId && names.length === 1 ? 'Group with ' : '';
   return {
     id: row.id,
     type: row.contactId ? 'direct' : 'group',
-    title: titleMembers
-      .map(({ displayName }) => displayName)
-      .sort()
-      .join(', '),
+    title: prefix + names.join(', '),
     members,
     formerMembers,
     badgeState: selectLeastTrustedState(titleMembers.map(({ badgeState }) => badgeState)),

@@ -20,13 +20,13 @@ export function CallButton({ conversation, type }: CallButtonProps): ReactElemen
   const { members, formerMembers, hasLeft } = conversation;
   if (hasLeft || members.length === 0) return null;
 
-  // Former members are not rung, but they are part of what identifies the group.
-  const accountIds = [...members, ...formerMembers].map(({ accountId }) => accountId);
+  const accountIds = members.map(({ accountId }) => accountId);
+  const formerMemberIds = formerMembers.map(({ accountId }) => accountId);
   return (
     <IconButton
       icon={CALL_TYPE_ICONS[type]}
       label={CALL_TYPE_LABELS[type]}
-      onPress={() => startCall({ accountIds, type })}
+      onPress={() => startCall({ accountIds, formerMemberIds, type })}
     />
   );
 }

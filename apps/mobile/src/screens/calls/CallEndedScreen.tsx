@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -27,9 +28,16 @@ export function CallEndedScreen({ call, endReason }: CallEndedScreenProps): Reac
   const startCall = useStartCall();
   const isLocked = useIsPhoneLocked();
   const { title, advice } = END_REASON_TEXTS[endReason];
-  const canCallAgain = advice !== undefined && endReason !== 'full' && !isLocked;
+  const canCallAgain =
+    advice !== undefined && endReason !== 'full' && members.length > 0 && !isLocked;
   useAnnouncement(title);
   useBackHandler(calls.leaveCall);
+
+  function repeatCall(): void {
+    const accountIds = members.map(({ accountId }) => accountId);
+    const formerMemberIds = difference(listOtherMemberIds(call), accountIds);
+    startCall({ accountIds, formerMemberIds, type: call.type });
+  }
 
   return (
     <Screen
@@ -38,13 +46,7 @@ export function CallEndedScreen({ call, endReason }: CallEndedScreenProps): Reac
       header={<CallHeader status={advice ? CALL_TYPE_LABELS[call.type] : title} />}
       footer={
         <>
-          {canCallAgain && (
-            <Button
-              variant="secondary"
-              label="Call again"
-              onPress={() => startCall({ accountIds: listOtherMemberIds(call), type: call.type })}
-            />
-          )}
+          {canCallAgain && <Button variant="secondary" label="Call again" onPress={repeatCall} />}
           <Button label="Close" onPress={calls.leaveCall} />
         </>
       }

@@ -52,7 +52,6 @@ export function CallRefusalDialog({ refusal, onRetry, onClose }: RefusedAction):
         break;
       case 'unreachable':
       case 'leftGroup':
-      case 'emptyGroup':
         onClose();
         return;
     }
@@ -121,9 +120,8 @@ function describeRefusal(refusal: CallRefusal): RefusalText {
         hasCancelButton: false,
       };
     case 'leftGroup':
-    case 'emptyGroup':
       return {
-        title: refusal.reason === 'leftGroup' ? 'You left this group' : 'They left this group',
+        title: 'You left this group',
         message: 'To make a group call, choose a different set of people.',
         confirmLabel: 'OK',
         hasCancelButton: false,
