@@ -1,8 +1,15 @@
 import { deriveGroupId } from '@alcove/crypto';
 import { HOUR_MS } from '@alcove/protocol';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { createDocument, prepareFile } from '../attachments/files';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
-import { deliverText, listNotices, markVerified, waitForText } from '../harness/chat';
+import {
+  deliverText,
+  listNotices,
+  markVerified,
+  waitForStatus,
+  waitForText,
+} from '../harness/chat';
 import { grantLocationPermission } from '../location/live-share';
 
 const { createContactPair, createRegisteredClient } = setUpHarness();
@@ -58,11 +65,27 @@ describe('a group message', () => {
   it('is sent to a member who left and then wrote to the group', async () => {
     const { groupId } = await createGroup();
     await leaveGroup(groupId);
+    // This is the state of the member's other devices.
+    await member.executeSql('UPDATE conversations SET has_left = 0');
 
     await member.services.messaging.sendText(groupId, 'back');
     await waitForText(sender, groupId, 'back');
 
     expect(await doesTextReachMember(groupId)).toBe(true);
+  });
+
+  it('fails if its sender leaves during its upload', async () => {
+    const { groupId } = await createGroup();
+    await member.goOffline();
+    await member.services.attachments.sendDraft(
+      groupId,
+      await prepareFile(member, createDocument()),
+    );
+
+    await member.services.conversations.leaveGroup(groupId);
+    await member.goOnline();
+
+    expect((await waitForStatus(member, groupId, 'failed')).failureReason).toBe('leftGroup');
   });
 
   it('is refused from a sender who is not a member', async () => {

@@ -62,6 +62,7 @@ export const messages = sqliteTable(
         'uploadFailed',
         'uploadCancelled',
         'quotaExceeded',
+        'leftGroup',
       ],
     }),
     isUnread: integer('is_unread', { mode: 'boolean' }).notNull().default(false),

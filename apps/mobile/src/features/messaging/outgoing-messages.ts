@@ -68,10 +68,12 @@ export function createOutgoingMessages(dependencies: OutgoingDependencies): Outg
     route: Route,
   ): Promise<void> {
     const { id, sequence, conversationId, content, createdAt } = message;
-    const { memberIds, recipientIds } = await conversations.ensureConversation(
+    const { hasLeft, memberIds, recipientIds } = await conversations.ensureConversation(
       transaction,
       conversationId,
     );
+    // The other members would take the message for a sign that the user has rejoined.
+    if (hasLeft) return markFailed(transaction, sequence, 'leftGroup');
     await markQueued(transaction, sequence, route);
     await profile.shareProfile(transaction, recipientIds, route);
     await outbox.enqueuePayload(transaction, {
@@ -117,9 +119,16 @@ export function createOutgoingMessages(dependencies: OutgoingDependencies): Outg
       if (message) await enqueueMessage(transaction, message, INTERNET_ROUTE);
     },
     holdUpload: markAwaitingChoice,
-    failUpload: (transaction, sequence, failureReason) =>
-      updateMessage(transaction, sequence, { status: 'failed', failureReason }),
+    failUpload: markFailed,
   };
+}
+
+function markFailed(
+  transaction: Transaction,
+  sequence: number,
+  failureReason: Message['failureReason'],
+): Promise<void> {
+  return updateMessage(transaction, sequence, { status: 'failed', failureReason });
 }
 
 function markAwaitingChoice(transaction: Transaction, sequence: number): Promise<void> {

@@ -15,6 +15,7 @@ const FAILURE_REASONS: Record<NonNullable<Message['failureReason']>, string> = {
   uploadFailed: 'The upload didn’t finish.',
   uploadCancelled: 'You cancelled the upload.',
   quotaExceeded: 'Your storage on the server is full. Files free their space after 30 days.',
+  leftGroup: 'You left the group first.',
 };
 
 /** Below an outgoing message that stays undelivered until the user acts. */
@@ -29,7 +30,9 @@ export function DeliveryProblem({ message }: { message: Message }): ReactElement
         <Text variant="bodySmall" color="danger" align="right" style={styles.reason}>
           Not delivered. {failureReason && FAILURE_REASONS[failureReason]}
         </Text>
-        <TextLink label="Retry" onPress={() => retryMessage(sequence)} />
+        {failureReason !== 'leftGroup' && (
+          <TextLink label="Retry" onPress={() => retryMessage(sequence)} />
+        )}
       </View>
     );
   }
