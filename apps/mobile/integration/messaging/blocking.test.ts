@@ -1,6 +1,14 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { setUpHarness, waitUntil, type TestClient } from '../harness';
-import { deliverText, listTexts, sendText, waitForStatus, waitForText } from '../harness/chat';
+import {
+  deliverText,
+  getContact,
+  listTexts,
+  sendText,
+  waitForStatus,
+  waitForText,
+} from '../harness/chat';
+import { grantLocationPermission, startLiveShare, waitForStop } from '../location/live-share';
 
 const { createContactPair } = setUpHarness();
 
@@ -79,5 +87,32 @@ describe('a message that was queued before the block', () => {
     await setPeerBlocked(false);
 
     await expect.poll(() => listTexts(peer, user.accountId)).toEqual(['hello', 'queued']);
+  });
+});
+
+describe('Unblock', () => {
+  it('does not send a queued profile that has since changed', async () => {
+    await user.goOffline();
+    await user.services.profile.saveProfile({ displayName: 'Old name' });
+    await sendText(user, peer, 'queued behind the profile');
+    await setPeerBlocked(true);
+    await user.services.profile.saveProfile({ displayName: 'New name' });
+    await user.goOnline();
+
+    await setPeerBlocked(false);
+
+    await waitForText(peer, user.accountId, 'queued behind the profile');
+    expect((await getContact(peer, user)).displayName).not.toBe('Old name');
+  });
+
+  it('sends the end of a live share that the block stopped', async () => {
+    grantLocationPermission(user.adapters);
+    await startLiveShare(user, peer);
+    await setPeerBlocked(true);
+    await expect.poll(user.services.location.watchOutgoingShares().getValue).toEqual([]);
+
+    await setPeerBlocked(false);
+
+    expect((await waitForStop(peer, user.accountId)).stoppedAt).not.toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { and, asc, eq, exists, gt, inArray, lte, notExists, or, sql } from 'drizzle-orm';
+import { and, asc, eq, exists, gt, inArray, lte, notExists, sql } from 'drizzle-orm';
 import type { Reader } from '../database/database';
 import { defineStatement } from '../database/prepared-statement';
 import { contacts } from '../database/schema/contacts';
@@ -45,8 +45,7 @@ const selectFirstEntry = defineStatement((reader) => {
         lte(outboxPayloads.sendAt, sql.placeholder('time')),
         gt(outboxPayloads.expiresAt, sql.placeholder('time')),
         sql`(${outboxPayloads.isVerificationStep} or not ${sql.placeholder('isHeldByKeyChange')})`,
-        // Someone who is blocked during a call still has to learn that the call has ended.
-        or(eq(outboxPayloads.type, 'call'), notExists(blockedRecipient)),
+        notExists(blockedRecipient),
       ),
     )
     .orderBy(asc(outboxEntries.priority), asc(outboxEntries.id))

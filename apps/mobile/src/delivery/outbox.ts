@@ -49,7 +49,7 @@ export interface Outbox {
   /** Call it after deleting an account, whose entries are deleted with it. */
   failUnusedPayloads: (transaction: Transaction) => Promise<void>;
   /** Call it after unblocking an account, whose entries were held. */
-  resumeQueues: (transaction: Transaction) => void;
+  reportEntriesReady: (transaction: Transaction) => void;
   /** Asks the user again after another Bluetooth timeout. Returns false if nothing is queued. */
   postponeFallback: (transaction: Transaction, payloadId: string) => Promise<boolean>;
   handleAck: (transaction: Transaction, ack: Ack) => Promise<void>;
@@ -94,7 +94,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
       database.runTransaction(async (transaction) => {
         await applyTransportMode(transaction, context);
         nextDeadline = await applyDeadlines(transaction, context);
-        resumeQueues(transaction);
+        reportEntriesReady(transaction);
         return nextDeadline;
       }),
   });
@@ -103,7 +103,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     return connection.store.getState().status === 'connected';
   }
 
-  function resumeQueues(transaction: Transaction): void {
+  function reportEntriesReady(transaction: Transaction): void {
     transaction.afterCommit(() => events.emit('entriesReady'));
   }
 
@@ -143,7 +143,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     });
     await fanOut.addRecipients(transaction, { id, type }, to);
 
-    resumeQueues(transaction);
+    reportEntriesReady(transaction);
     if ((sendAt ?? fallbackAt ?? expiresAt) < (nextDeadline ?? Infinity)) {
       transaction.afterCommit(deadlineJob.requestRun);
     }
@@ -152,7 +152,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
 
   devices.onTrustChange(async (transaction, { accountId, trust }) => {
     await fanOut.updateAccount(transaction, accountId, trust);
-    resumeQueues(transaction);
+    reportEntriesReady(transaction);
   });
   connection.store.subscribe(() => {
     if (isConnected()) deadlineJob.requestRun();
@@ -164,7 +164,7 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     enqueuePayload,
     cancelPayload,
     failUnusedPayloads: (transaction) => failUnusedPayloads(transaction, progress.emitEvent),
-    resumeQueues,
+    reportEntriesReady,
     async postponeFallback(transaction, payloadId) {
       const updatedRows = await transaction
         .update(outboxPayloads)
@@ -176,13 +176,13 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     },
     async handleAck(transaction, ack) {
       await applyAck(transaction, context, ack);
-      if (ack.transport === 'bluetooth') resumeQueues(transaction);
+      if (ack.transport === 'bluetooth') reportEntriesReady(transaction);
     },
     handleDeliveryReceipt: (transaction, sender, payloadIds) =>
       applyDeliveryReceipt(transaction, progress.emitEvent, sender, payloadIds),
     async handleResendRequest(transaction, sender, nonce) {
       await applyResendRequest(transaction, sender, nonce);
-      resumeQueues(transaction);
+      reportEntriesReady(transaction);
     },
     reportProgress: progress.emitEvent,
     onProgress: progress.addListener,

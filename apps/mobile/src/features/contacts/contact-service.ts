@@ -41,7 +41,7 @@ interface Dependencies extends MatchDependencies {
   devices: DeviceDirectory;
   diagnostics: Diagnostics;
   localDevice: LocalDevice;
-  outbox: Pick<Outbox, 'failUnusedPayloads' | 'resumeQueues'>;
+  outbox: Pick<Outbox, 'failUnusedPayloads' | 'reportEntriesReady'>;
 }
 
 export function createContactService(dependencies: Dependencies): ContactService {
@@ -91,7 +91,7 @@ export function createContactService(dependencies: Dependencies): ContactService
     setBlocked: (accountId, isBlocked) =>
       database.runTransaction(async (transaction) => {
         await storeContact(transaction, devices, { accountId, isBlocked });
-        outbox.resumeQueues(transaction);
+        outbox.reportEntriesReady(transaction);
       }),
     removeContact: (accountId) =>
       database.runTransaction(async (transaction) => {

@@ -56,9 +56,9 @@ export function createShareWriter(dependencies: ShareWriterDependencies): ShareW
   }
 
   // The user's other devices show a copy of the start message, and follow it over the internet.
-  function getRecipients({ recipientIds }: OutgoingShare, { transport }: Route): Recipients {
+  function getRecipients(accountIds: string[], { transport }: Route): Recipients {
     const ownIds = transport === 'internet' ? [localDevice.accountId] : [];
-    return { accountIds: [...recipientIds, ...ownIds] };
+    return { accountIds: [...accountIds, ...ownIds] };
   }
 
   return {
@@ -107,7 +107,7 @@ export function createShareWriter(dependencies: ShareWriterDependencies): ShareW
         .where(eq(outgoingShares.id, id));
       await outbox.enqueuePayload(transaction, {
         messageSequence: message.sequence,
-        to: getRecipients(share, route),
+        to: getRecipients(share.recipientIds, route),
         type: 'transient',
         route,
         payload: { kind: 'liveLocationUpdate', shareId: id, updateIndex, position },
@@ -122,8 +122,10 @@ export function createShareWriter(dependencies: ShareWriterDependencies): ShareW
         });
       }
       const route = getRoute(share);
+      // A member who was blocked during the share learns of its end after Unblock.
+      const memberIds = share.conversation.members.map(({ accountId }) => accountId);
       return outbox.enqueuePayload(transaction, {
-        to: getRecipients(share, route),
+        to: getRecipients(memberIds, route),
         type: 'message',
         route,
         payload: { kind: 'liveLocationStop', shareId: share.id },

@@ -55,14 +55,14 @@ export function createProfileService(dependencies: Dependencies): ProfileService
     accountId: string,
     route: Route,
   ): Promise<void> {
+    // An older profile that waits for another transport, or for Unblock, must not arrive.
+    const previous = await findRecipient(transaction, accountId);
+    if (previous) await outbox.cancelPayload(transaction, previous.payloadId);
+
     const profile = await readProfile(transaction);
     if (!profile || (await isAccountBlocked(transaction, accountId))) {
       return markProfileOutdated(transaction, accountId);
     }
-    // An older profile that waits for another transport would arrive later and replace this one.
-    const previous = await findRecipient(transaction, accountId);
-    if (previous) await outbox.cancelPayload(transaction, previous.payloadId);
-
     const deviceName = deviceInfo.getDeviceName().slice(0, MAX_DEVICE_NAME_LENGTH);
     const payloadId = await outbox.enqueuePayload(transaction, {
       to: { accountIds: [accountId] },
