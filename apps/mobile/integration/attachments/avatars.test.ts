@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { beforeAll, expect, it } from 'vitest';
 import { setUpHarness, type TestClient } from '../harness';
-import { deliverText, getContact } from '../harness/chat';
+import { deliverText, getContact, selectTransportMode } from '../harness/chat';
 import { readAvatarUri, setAvatar } from './avatars';
 import { listBlobFiles } from './files';
 
@@ -58,6 +58,18 @@ it('deletes from the relay an avatar that was removed offline, before a restart'
   await owner.launchApp();
 
   await owner.goOnline();
+
+  await expect.poll(listRelayFiles).toEqual([]);
+});
+
+it('deletes a removed avatar from the relay only after Bluetooth only mode ends', async () => {
+  await shareAvatar();
+  await selectTransportMode(owner, 'bluetoothOnly');
+  await owner.services.avatars.setOwnAvatar(null);
+  await owner.waitUntilIdle();
+  expect(await listRelayFiles()).not.toEqual([]);
+
+  await selectTransportMode(owner, 'internetOnly');
 
   await expect.poll(listRelayFiles).toEqual([]);
 });

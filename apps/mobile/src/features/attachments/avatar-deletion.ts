@@ -4,12 +4,15 @@ import type { ApiClient } from '../../api/api-client';
 import type { RelayConnection } from '../../api/relay-connection';
 import type { Transaction } from '../../database/database';
 import { obsoleteAvatars, ownProfile } from '../../database/schema/profile';
+import type { TransportMode } from '../../delivery/route';
 import type { Unsubscribe } from '../../platform/unsubscribe';
 import { createQueryJob, type QueryJobDependencies } from './query-job';
 
 export interface AvatarDeletionDependencies extends QueryJobDependencies {
   api: Pick<ApiClient, 'deleteFile'>;
   connection: Pick<RelayConnection, 'store'>;
+  getTransportMode: () => TransportMode;
+  onSettingsChange: (listener: () => void) => Unsubscribe;
 }
 
 /** Queues the avatar that the profile has now, if any. */
@@ -20,11 +23,12 @@ export async function queueAvatarDeletion(transaction: Transaction): Promise<voi
 }
 
 export function startAvatarDeletion(dependencies: AvatarDeletionDependencies): Unsubscribe {
-  const { api, connection, database } = dependencies;
+  const { api, connection, database, getTransportMode } = dependencies;
   const job = createQueryJob(dependencies, {
     name: 'avatars.deleteFromRelay',
     query: (reader) => reader.select().from(obsoleteAvatars).limit(1),
     async run([{ storageId }]) {
+      if (getTransportMode() === 'bluetoothOnly') return;
       await api.deleteFile(storageId);
       await database.runTransaction((transaction) =>
         transaction.delete(obsoleteAvatars).where(eq(obsoleteAvatars.storageId, storageId)),
@@ -34,5 +38,10 @@ export function startAvatarDeletion(dependencies: AvatarDeletionDependencies): U
   connection.store.subscribe(({ status }) => {
     if (status === 'connected') job.retryNow();
   });
-  return job.dispose;
+  const removeSettingsListener = dependencies.onSettingsChange(job.retryNow);
+
+  return () => {
+    removeSettingsListener();
+    job.dispose();
+  };
 }
