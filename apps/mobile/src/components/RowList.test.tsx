@@ -4,13 +4,12 @@ import type { ReactElement } from 'react';
 import { Text, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import { RowList } from './RowList';
 
+const LAYOUT_EVENT = { nativeEvent: { layout: { width: 320, height: 68 } } } as LayoutChangeEvent;
+
 jest.useFakeTimers();
 
-const layoutHandlersByIndex: ViewProps['onLayout'][] = [];
-
 function Cell({ index, ...props }: ViewProps & { index: number }): ReactElement {
-  layoutHandlersByIndex[index] = props.onLayout;
-  return <View {...props} />;
+  return <View testID={`cell-${index}`} {...props} />;
 }
 
 function List({ rows }: { rows: string[] }): ReactElement {
@@ -27,9 +26,9 @@ function List({ rows }: { rows: string[] }): ReactElement {
 // This fails without our patch of FlashList.
 it('ignores a layout event that arrives after its row was removed', () => {
   render(<List rows={['first', 'second']} />);
-  screen.rerender(<List rows={['first']} />);
-  const event = { nativeEvent: { layout: { width: 320, height: 68 } } } as LayoutChangeEvent;
+  const { onLayout } = screen.getByTestId('cell-1').props as Required<ViewProps>;
 
-  expect(layoutHandlersByIndex).toHaveLength(2);
-  expect(() => layoutHandlersByIndex[1]?.(event)).not.toThrow();
+  screen.rerender(<List rows={['first']} />);
+
+  expect(() => onLayout(LAYOUT_EVENT)).not.toThrow();
 });
