@@ -46,6 +46,7 @@ test.describe('a contact', () => {
   test('can have their voice profile reset', async () => {
     await user.runControl('addVoiceProfile', contactId);
     await openContactDetails(user, contact);
+    await expect(user.page.getByText('Learned, and kept on this phone only')).toBeVisible();
 
     await pressButton(user, 'Reset');
     await pressButton(user, 'Reset profile');
