@@ -1,13 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type DimensionValue } from 'react-native';
+
+interface ShrinkableViewProps {
+  maxHeight?: DimensionValue;
+  children: ReactNode;
+}
 
 /** For a card beside a list: it has its content's height, and scrolls when that does not fit. */
-export function ShrinkableView({ children }: { children: ReactNode }): ReactElement {
+export function ShrinkableView({ maxHeight = '60%', children }: ShrinkableViewProps): ReactElement {
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.view}
+      style={[styles.view, { maxHeight }]}
     >
       {children}
     </ScrollView>
@@ -15,5 +20,5 @@ export function ShrinkableView({ children }: { children: ReactNode }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  view: { flexGrow: 0, maxHeight: '60%' },
+  view: { flexGrow: 0 },
 });

@@ -8,6 +8,9 @@ import { Composer } from './Composer';
 import { BlockedContactCard, KeyChangeCard, UnknownSenderCard } from './ContactCards';
 import { getDirectContact } from './direct-contact';
 
+/** Leaves room for a message between a banner and the card, also in large text. */
+const MAX_CARD_HEIGHT_ABOVE_COMPOSER = '40%';
+
 /** The composer, or the reason why nothing can be sent. */
 export function ChatFooter({ conversation }: { conversation: Conversation }): ReactElement {
   const { isRemoved } = useAccount();
@@ -18,7 +21,7 @@ export function ChatFooter({ conversation }: { conversation: Conversation }): Re
   return (
     <>
       {contact && !contact.isSaved && (
-        <ShrinkableView>
+        <ShrinkableView maxHeight={MAX_CARD_HEIGHT_ABOVE_COMPOSER}>
           <UnknownSenderCard contact={contact} />
         </ShrinkableView>
       )}
