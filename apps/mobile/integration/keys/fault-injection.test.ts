@@ -8,6 +8,7 @@ import {
   getRevocationLocation,
   listStoredLocations,
 } from './device-state';
+import { restoreFixture } from './format-fixture';
 
 const FAULTS: Fault[] = ['crashBefore', 'crashAfter', 'error'];
 const SWEEP_TIMEOUT_MS = 240_000;
@@ -184,3 +185,24 @@ describe.each(['ios', 'android'] as const)(
     );
   },
 );
+
+describe('the upgrade from version 1', { timeout: SWEEP_TIMEOUT_MS }, () => {
+  let expectedText: string;
+
+  it.each(FAULTS)('keeps the history after %s', (fault) =>
+    injectAtEveryOperation(fault, {
+      async prepareClient() {
+        const client = harness.installTestClient();
+        expectedText = restoreFixture('version-1', client.storage).text;
+        await client.goOffline();
+        return client;
+      },
+      runFlow: runLaunch,
+      async assertRecovery(client) {
+        await client.launchApp();
+
+        expect(await listAllTexts(client)).toEqual([expectedText]);
+      },
+    }),
+  );
+});
