@@ -10,22 +10,22 @@ const FLOAT64_BYTES = 8;
 /** A position in untrusted input. Reading past the end throws `DecryptionError`. */
 export interface Cursor {
   readonly input: Uint8Array;
+  readonly view: DataView;
   offset: number;
+}
+
+export function createCursor(input: Uint8Array): Cursor {
+  return { input, view: createView(input), offset: 0 };
 }
 
 /** Returns a view of the input, not a copy. */
 export function readBytes(cursor: Cursor, length: number): Uint8Array {
-  const { input, offset } = cursor;
-  if (offset + length > input.length) {
-    const message = `input must be at least ${offset + length} bytes, received ${input.length}`;
-    throw new DecryptionError('malformedInput', message);
-  }
-  cursor.offset += length;
-  return input.subarray(offset, offset + length);
+  const offset = advanceCursor(cursor, length);
+  return cursor.input.subarray(offset, offset + length);
 }
 
 export function readVersion(cursor: Cursor, expectedVersion: number): void {
-  const version = readInteger(cursor, 1);
+  const version = readUint8(cursor);
   if (version !== expectedVersion) {
     const message = `version must be ${expectedVersion}, received ${version}`;
     throw new DecryptionError('unsupportedVersion', message);
@@ -33,7 +33,7 @@ export function readVersion(cursor: Cursor, expectedVersion: number): void {
 }
 
 export function readUint32(cursor: Cursor): number {
-  return readInteger(cursor, UINT32_BYTES);
+  return cursor.view.getUint32(advanceCursor(cursor, UINT32_BYTES));
 }
 
 export function encodeHex(digits: string, byteLength: number): Uint8Array {
@@ -53,7 +53,7 @@ export function encodeTime(time: number): Uint8Array {
 }
 
 export function readTime(cursor: Cursor): number {
-  return createView(readBytes(cursor, FLOAT64_BYTES)).getFloat64(0);
+  return cursor.view.getFloat64(advanceCursor(cursor, FLOAT64_BYTES));
 }
 
 export function encodeBoolean(value: boolean): Uint8Array {
@@ -61,7 +61,7 @@ export function encodeBoolean(value: boolean): Uint8Array {
 }
 
 export function readBoolean(cursor: Cursor): boolean {
-  const value = readInteger(cursor, 1);
+  const value = readUint8(cursor);
   if (value > 1) {
     throw new DecryptionError('malformedInput', `boolean must be 0 or 1, received ${value}`);
   }
@@ -82,6 +82,17 @@ export function readOptional<Value>(
   return readBoolean(cursor) ? readValue(cursor) : null;
 }
 
-function readInteger(cursor: Cursor, byteLength: number): number {
-  return readBytes(cursor, byteLength).reduce((value, byte) => value * 256 + byte, 0);
+function readUint8(cursor: Cursor): number {
+  return cursor.view.getUint8(advanceCursor(cursor, 1));
+}
+
+/** Moves `cursor` past a field of `length` bytes, and returns the offset of that field. */
+function advanceCursor(cursor: Cursor, length: number): number {
+  const { input, offset } = cursor;
+  if (offset + length > input.length) {
+    const message = `input must be at least ${offset + length} bytes, received ${input.length}`;
+    throw new DecryptionError('malformedInput', message);
+  }
+  cursor.offset += length;
+  return offset;
 }

@@ -12,6 +12,7 @@ import {
   type HybridPublicKey,
 } from '../primitives/key-agreement';
 import {
+  createCursor,
   encodeHex,
   listOptionalFields,
   readBytes,
@@ -75,7 +76,7 @@ export function encodeHeader(header: EnvelopeHeader): Uint8Array {
  * @throws DecryptionError
  */
 export function parseHeader(ciphertext: Uint8Array): EnvelopeHeader & { byteLength: number } {
-  const cursor = { input: ciphertext, offset: 0 };
+  const cursor = createCursor(ciphertext);
   readVersion(cursor, HEADER_VERSION);
   return {
     sessionId: readHex(cursor, HASH_BYTES),

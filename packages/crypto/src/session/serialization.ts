@@ -6,6 +6,7 @@ import { encodeUint32 } from '../primitives/bytes';
 import { HASH_BYTES, KEY_BYTES } from '../primitives/crypto-primitives';
 import { AGREEMENT_KEY_BYTES, PQ_PRIVATE_KEY_BYTES } from '../primitives/key-agreement';
 import {
+  createCursor,
   encodeBoolean,
   encodeHex,
   encodeTime,
@@ -58,7 +59,7 @@ export function serializeSession(session: Session): Uint8Array {
 
 export function deserializeSession(serialized: Uint8Array): Session {
   // The keys are views of the input, so one copy detaches them all from the caller's buffer.
-  const cursor = { input: new Uint8Array(serialized), offset: 0 };
+  const cursor = createCursor(new Uint8Array(serialized));
   readVersion(cursor, FORMAT_VERSION);
   return {
     id: readHex(cursor, HASH_BYTES),
