@@ -16,5 +16,11 @@ export function encodeUint32(value: number): Uint8Array {
   if (!isUint32(value)) {
     throw new RangeError(`value must be an unsigned 32-bit integer, received ${value}`);
   }
-  return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
+  // Assigning by index is several times faster than `Uint8Array.of` on V8.
+  const bytes = new Uint8Array(UINT32_BYTES);
+  bytes[0] = value >>> 24;
+  bytes[1] = value >>> 16;
+  bytes[2] = value >>> 8;
+  bytes[3] = value;
+  return bytes;
 }

@@ -1,6 +1,6 @@
-// Domain separation. docs/cryptography.md lists every label.
+// Domain separation. Labels are ASCII, and docs/cryptography.md lists every one.
 import { concatBytes } from '@noble/hashes/utils.js';
-import { utf8 } from '@scure/base';
+import { ascii, utf8 } from '@scure/base';
 
 import { encodeUint32, UINT32_BYTES } from './bytes';
 import { HASH_BYTES, KEY_BYTES, type CryptoPrimitives } from './crypto-primitives';
@@ -21,7 +21,7 @@ interface KeyDerivation {
 
 /** Prefixes the label and each field with its length, so that field boundaries are unambiguous. */
 export function encodeLabelled(label: string, fields: readonly Field[] = []): Uint8Array {
-  const parts = [LABEL_PREFIX + label, ...fields].map(encodeField);
+  const parts = [ascii.decode(LABEL_PREFIX + label), ...fields.map(encodeField)];
   const encoded = new Uint8Array(parts.reduce((sum, part) => sum + UINT32_BYTES + part.length, 0));
   let offset = 0;
   for (const part of parts) {

@@ -1,10 +1,10 @@
 // Encryption and decryption of envelopes. No function changes its arguments, so a forged envelope
 // or a rolled-back transaction leaves the stored session valid.
 import { concatBytes } from '@noble/hashes/utils.js';
-import { hex } from '@scure/base';
+import { ascii, hex } from '@scure/base';
 
 import { DecryptionError, KeyExchangeError } from '../errors';
-import { decryptAead, encryptAead } from '../primitives/aead';
+import { decryptAead } from '../primitives/aead';
 import {
   NONCE_BYTES,
   type AesGcmParameters,
@@ -63,16 +63,15 @@ export function encryptEnvelope<Type extends string>(
   return runInSecretScope((track) => {
     const next = takeSendingKey(primitives, pruneSession(session, now), now);
     const key = track(mixChatKey(primitives, track(next.messageKey), chatKey));
-    const header = encodeHeader({ ...next.header, chatKeyId: chatKey?.id ?? null });
+    // The spreads come last, because V8 is slow to add a property to an object cloned by a spread.
+    const header = encodeHeader({ chatKeyId: chatKey?.id ?? null, ...next.header });
     // Each key is used once. The random nonce keeps GCM safe even if a session is rolled back.
     const nonce = hex.encode(primitives.generateRandomBytes(NONCE_BYTES));
     const fields = { to: session.peerDeviceId, fromDevice: session.localDeviceId, type, nonce };
     const parameters = createAeadParameters(key, fields, header);
-    const ciphertext = concatBytes(
-      header,
-      encryptAead(primitives, parameters, addPadding(plaintext)),
-    );
-    return { session: next.session, envelope: { ...fields, ciphertext } };
+    const encrypted = primitives.encryptAesGcm(parameters, addPadding(plaintext));
+    const ciphertext = concatBytes(header, encrypted.ciphertext, encrypted.tag);
+    return { session: next.session, envelope: { ciphertext, ...fields } };
   });
 }
 
@@ -150,7 +149,8 @@ function createAeadParameters(
   { to, fromDevice, type, nonce }: Omit<Envelope, 'ciphertext'>,
   header: Uint8Array,
 ): AesGcmParameters {
-  const fields = [to, fromDevice, type, nonce, header];
+  // Hex digits are the same bytes in ASCII as in UTF-8, and `ascii` is faster on short strings.
+  const fields = [ascii.decode(to), ascii.decode(fromDevice), type, ascii.decode(nonce), header];
   const associatedData = encodeLabelled('envelope/associated-data', fields);
   return { key, nonce: hex.decode(nonce), associatedData };
 }
