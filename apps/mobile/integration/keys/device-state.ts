@@ -1,5 +1,5 @@
 import type { ListedDevice } from '@alcove/protocol';
-import type { TestClient } from '../harness';
+import { waitUntil, type Harness, type TestClient } from '../harness';
 
 /** What a launched app stores before sign-up. */
 export const FIRST_LAUNCH_LOCATIONS = [
@@ -25,6 +25,18 @@ export async function fillStorage(client: TestClient): Promise<void> {
     await fileSystem.writeFile(`${directory}/content`, Buffer.from(directory));
   }
   await client.lifecycle.settings.updateSettings({ theme: 'light' });
+}
+
+/** On iOS the caches and the temporary directory are separate. Offline, the revocation stays. */
+export async function createFilledOfflineClient(harness: Harness): Promise<TestClient> {
+  const client = await harness.createRegisteredClient({ operatingSystem: 'ios' });
+  await client.goOffline();
+  await fillStorage(client);
+  return client;
+}
+
+export async function waitUntilStorageEmpty(client: TestClient): Promise<void> {
+  await waitUntil(() => listStoredLocations(client).length === 0);
 }
 
 export async function listActiveDevices(
