@@ -6,6 +6,7 @@ import { setUpHarness, type TestClient } from '../harness';
 import {
   computeSha256,
   createDocument,
+  createVideo,
   listBlobFiles,
   listTemporaryFiles,
   openFile,
@@ -20,11 +21,6 @@ const PHOTO = { name: 'site.HEIC', mime: 'image/heic', contents: createFakePhoto
 const POSITION_BOX = '©xyz+48.8584+002.2945/';
 
 const { createContactPair } = setUpHarness();
-
-/** `lastBox` is the type and the content of a box that extends to the end of the file. */
-function createVideo(lastBox: string): Buffer {
-  return Buffer.from(`\0\0\0\x08ftyp\0\0\0\0${lastBox}`, 'latin1');
-}
 
 describe.each(['android', 'ios'] as const)('on %s', (operatingSystem) => {
   let sender: TestClient;

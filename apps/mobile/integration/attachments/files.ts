@@ -16,6 +16,11 @@ export function createDocument(sizeBytes = DEFAULT_SIZE_BYTES, name = 'contract.
   return { name, mime: 'application/pdf', contents: randomBytes(sizeBytes) };
 }
 
+/** `lastBox` is the type and the content of a box that extends to the end of the file. */
+export function createVideo(lastBox: string): Buffer {
+  return Buffer.from(`\0\0\0\x08ftyp\0\0\0\0${lastBox}`, 'latin1');
+}
+
 export function computeSha256(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
 }

@@ -4,6 +4,7 @@ import { blobs } from '../../../src/database/schema/blobs';
 import { readAvatarUri, setAvatar } from '../../attachments/avatars';
 import {
   createDocument,
+  createVideo,
   openFile,
   prepareFile,
   sendFile,
@@ -30,6 +31,18 @@ export async function runScenario({ sender, recipient, addSecret }: ScenarioCont
   // The calls of a killed process never settle.
   void prepareFile(sender, createSecretDocument('killed-in-encryption.pdf'));
   await encryptionPause;
+  await sender.launchApp();
+
+  const position = '+48.8584+002.2945/';
+  addSecret("a video's position", position);
+  const video = {
+    name: 'site.mov',
+    mime: 'video/quicktime',
+    contents: createVideo(`©xyz${position}`),
+  };
+  const erasurePause = sender.adapters.faults.pauseOperation(/^fs\.write /);
+  void prepareFile(sender, video);
+  await erasurePause;
   await sender.launchApp();
 
   for (const client of [sender, recipient]) {
