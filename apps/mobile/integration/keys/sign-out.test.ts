@@ -1,9 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { SECOND_MS } from '@alcove/protocol';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { readLocalAccount } from '../../src/features/auth/local-account';
-import type { WipeLocation } from '../../src/keys/wipe-steps';
-import { setUpHarness, waitUntil, type TestClient } from '../harness';
+import { setUpHarness, waitUntil } from '../harness';
 import { deliverText, listAllTexts } from '../harness/chat';
 import {
   createFilledOfflineClient,
