@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  reason: { flexShrink: 1 },
+  reason: { flexShrink: 1, paddingVertical: spacing.xs },
 });
